@@ -1,0 +1,46 @@
+import { getSystemErrorMap } from 'node:util';
+
+import prettyBytes from 'pretty-bytes';
+
+import type { Batch, Failure } from '../src/lib/vault/batch';
+
+/** A name must not be able to move the cursor or start another line. */
+export function printable(text: string): string {
+  return text.replace(/\p{Cc}/gu, '\ufffd');
+}
+
+export function reportError(error: unknown, name?: string): void {
+  const { errno, path, message } = error as NodeJS.ErrnoException;
+  const [, reason = message] = getSystemErrorMap().get(errno ?? 0) ?? [];
+  console.error(printable(['tuckaway', name ?? path, reason].filter(Boolean).join(': ')));
+  process.exitCode = 1;
+}
+
+export function reportFailures(failures: readonly Failure[]): void {
+  for (const { name, error } of failures) reportError(error, name);
+}
+
+/** Runs a batch that Ctrl-C stops cleanly, with a progress bar if someone is watching. */
+export async function inTerminal<T>(work: (batch: Batch) => Promise<T>): Promise<T> {
+  const interrupt = new AbortController();
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(name, () => interrupt.abort());
+  if (!process.stderr.isTTY) return work({ signal: interrupt.signal, onProgress: () => undefined });
+
+  const { default: progress } = await import('cli-progress');
+  const bar = new progress.SingleBar(
+    { format: '{bar} {percentage}%  {detail}', barsize: 30, clearOnComplete: true },
+    progress.Presets.shades_classic,
+  );
+  bar.start(1, 0, { detail: '' });
+  try {
+    return await work({
+      signal: interrupt.signal,
+      onProgress({ filesDone, filesTotal, bytesDone, bytesTotal }) {
+        const detail = `${filesDone}/${filesTotal} files, ${prettyBytes(bytesTotal)}`;
+        bar.update(bytesDone / Math.max(bytesTotal, 1), { detail });
+      },
+    });
+  } finally {
+    bar.stop();
+  }
+}
