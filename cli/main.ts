@@ -1,11 +1,11 @@
 import { InvalidArgumentError, program } from 'commander';
 
 import { version } from '../package.json';
-import { add } from './commands/add';
-import { check } from './commands/check';
-import { create } from './commands/create';
-import { extract } from './commands/extract';
-import { list } from './commands/list';
+import { addFiles } from './commands/add';
+import { checkVault } from './commands/check';
+import { createVault } from './commands/create';
+import { extractVault } from './commands/extract';
+import { listEntries } from './commands/list';
 import { reportError } from './terminal';
 
 program
@@ -22,27 +22,27 @@ program
     if (command.args.includes('')) throw new InvalidArgumentError('A path is empty.');
   });
 
-program.command('create <vault>').description('make an empty vault').action(create);
+program.command('create <vault>').description('make an empty vault').action(createVault);
 
 program
   .command('add <vault> <paths...>')
   .description('add files, or folders with all they hold, to the root')
-  .action(add);
+  .action(addFiles);
 
 program
   .command('list <vault>')
   .description('print one path a line; a folder ends in "/"')
   .option('--json', 'print kind, size, type and date too')
-  .action(list);
+  .action(listEntries);
 
 program
   .command('extract <vault> <out>')
   .description('decrypt the whole tree, with its dates, overwriting nothing')
-  .action(extract);
+  .action(extractVault);
 
 program
   .command('check <vault>')
   .description('verify every file, and name the damaged or missing')
-  .action(check);
+  .action(checkVault);
 
 program.parseAsync().catch(reportError);

@@ -1,75 +1,76 @@
 import { existsSync, lstatSync, realpathSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
-import { newBlobName } from '../../src/lib/format/file-key';
+import { generateBlobName } from '../../src/lib/format/file-key';
 import { countOf } from '../../src/lib/text';
 import { checkRoom } from '../../src/lib/tree/edits';
 import type { NewFile } from '../../src/lib/tree/entry';
-import { runBatch, type Step } from '../../src/lib/vault/batch';
-import { type Arrival, sealFile } from '../../src/lib/vault/contents';
-import { gather, type Starting } from '../../src/lib/vault/gather';
-import { blobPath, DATA_FOLDER } from '../../src/lib/vault/layout';
-import type { Folder } from '../../src/platform/files';
+import { type BatchTask, runBatch } from '../../src/lib/vault/batch';
+import { encryptFile, type ImportSource } from '../../src/lib/vault/contents';
+import { DATA_DIRECTORY, getBlobPath } from '../../src/lib/vault/layout';
+import { type ScanRoot, scanSources } from '../../src/lib/vault/scan-sources';
+import type { Directory } from '../../src/platform/files';
 import { commitEntries, openVault } from '../disk-vault';
 import { nodeEngine } from '../node/engine';
-import { flushToDisk, nodeFiles } from '../node/files';
-import { inTerminal, reportError, reportFailures } from '../terminal';
+import { createNodeFileSystem, flushToDisk } from '../node/file-system';
+import { reportError, reportFailures, runWithProgressBar } from '../terminal';
 
-export async function add(root: string, paths: string[]): Promise<void> {
-  const vault = await openVault(root);
-  const { folders, files, unreadable } = await gather(
+export async function addFiles(vaultPath: string, inputPaths: string[]): Promise<void> {
+  const vault = await openVault(vaultPath);
+  const { folders, sources, failures } = await scanSources(
     nodeEngine,
-    diskWithout(root),
-    paths.map(starting),
+    createInputDirectory(vaultPath),
+    inputPaths.map(toScanRoot),
   );
-  reportFailures(unreadable);
-  checkRoom(vault.tree, folders.length + files.length);
+  reportFailures(failures);
+  checkRoom(vault.tree, folders.length + sources.length);
 
-  // A download of a vault with no files has no data folder.
-  await vault.folder.makeFolder(DATA_FOLDER);
-  const sealed = new Map<Arrival, NewFile>();
-  const steps = files.map((file): Step => ({
-    name: file.path,
-    size: file.source.size,
-    async run(task) {
-      sealed.set(
-        file,
-        await sealFile(nodeEngine, vault.folder, file, newBlobName(nodeEngine.cipher), task),
+  // A downloaded copy of an empty vault has no data directory.
+  await vault.directory.createDirectory(DATA_DIRECTORY);
+  const entriesBySource = new Map<ImportSource, NewFile>();
+  const tasks = sources.map((source): BatchTask => ({
+    name: source.displayPath,
+    size: source.file.size,
+    async processFile(options) {
+      const blobName = generateBlobName(nodeEngine.cipher);
+      entriesBySource.set(
+        source,
+        await encryptFile(nodeEngine, vault.directory, source, blobName, options),
       );
     },
   }));
-  // What was finished before a Ctrl-C is still added.
-  await inTerminal((batch) => runBatch(steps, batch)).then(reportFailures, reportError);
+  // Files that were encrypted before a SIGINT are still committed.
+  await runWithProgressBar((options) => runBatch(tasks, options)).then(reportFailures, reportError);
 
-  const added = files.flatMap((file) => sealed.get(file) ?? []);
+  const files = sources.flatMap((source) => entriesBySource.get(source) ?? []);
   flushToDisk(
-    root,
-    added.map(({ blobName }) => blobPath(blobName)),
-    DATA_FOLDER,
+    vaultPath,
+    files.map(({ blobName }) => getBlobPath(blobName)),
+    DATA_DIRECTORY,
   );
-  if (folders.length + added.length > 0) await commitEntries(vault, [...folders, ...added]);
-  console.error(`Added ${countOf(added.length, 'file')}.`);
+  if (folders.length + files.length > 0) await commitEntries(vault, [...folders, ...files]);
+  console.error(`Added ${countOf(files.length, 'file')}.`);
 }
 
-/** A link that the user names is followed, even to a folder, and keeps its own name. */
-function starting(path: string): Starting {
-  const isLink = existsSync(path) && lstatSync(resolve(path)).isSymbolicLink();
+/** A symlink given as an argument is followed, even to a directory, and keeps its own name. */
+function toScanRoot(path: string): ScanRoot {
+  const isSymlink = existsSync(path) && lstatSync(resolve(path)).isSymbolicLink();
   return {
-    path: isLink ? realpathSync(path) : path,
+    path: isSymlink ? realpathSync(path) : path,
     name: basename(resolve(path)),
     parentId: null,
   };
 }
 
-/** Hides the vault, so that adding the folder around it doesn't add the vault to itself. */
-function diskWithout(vaultRoot: string): Folder {
-  const disk = nodeFiles(process.cwd());
-  const hidden = realpathSync(vaultRoot);
+/** Excludes `vaultPath` from listings, so adding its parent does not add the vault to itself. */
+function createInputDirectory(vaultPath: string): Directory {
+  const workingDirectory = createNodeFileSystem(process.cwd());
+  const excludedPath = realpathSync(vaultPath);
   return {
-    ...disk,
-    list: async (path) =>
-      (await disk.list(path)).filter(
-        ({ name, kind }) => kind === 'file' || realpathSync(resolve(path, name)) !== hidden,
+    ...workingDirectory,
+    listEntries: async (path) =>
+      (await workingDirectory.listEntries(path)).filter(
+        ({ name, kind }) => kind === 'file' || realpathSync(resolve(path, name)) !== excludedPath,
       ),
   };
 }

@@ -1,32 +1,32 @@
 import { AppError } from '../../src/lib/errors';
 import { HEADER_FILE, INDEX_FILE } from '../../src/lib/vault/layout';
-import { createVaultFolder } from '../../src/lib/vault/vault-folder';
-import { LOCK_NAME, lockVault } from '../disk-vault';
+import { createVaultDirectory } from '../../src/lib/vault/vault-directory';
+import { acquireLockFile, LOCK_FILE } from '../disk-vault';
 import { nodeEngine } from '../node/engine';
-import { flushToDisk, nodeFiles } from '../node/files';
+import { createNodeFileSystem, flushToDisk } from '../node/file-system';
 import { readNewPassword } from '../password';
-import { printable } from '../terminal';
+import { replaceControlCharacters } from '../terminal';
 
-export async function create(root: string): Promise<void> {
-  const folder = nodeFiles(root);
-  const checkEmpty = async (): Promise<void> => {
-    if ((await folder.list('')).every(({ name }) => name === LOCK_NAME)) return;
+export async function createVault(vaultPath: string): Promise<void> {
+  const directory = createNodeFileSystem(vaultPath);
+  const assertEmpty = async (): Promise<void> => {
+    if ((await directory.listEntries('')).every(({ name }) => name === LOCK_FILE)) return;
     throw new AppError('name-taken', {
-      message: `${root} is not empty. A vault needs a folder of its own.`,
+      message: `${vaultPath} is not empty. A vault needs a folder of its own.`,
     });
   };
 
-  await checkEmpty();
+  await assertEmpty();
   const password = await readNewPassword();
-  await folder.makeFolder('');
-  const release = await lockVault(root);
+  await directory.createDirectory('');
+  const releaseLock = await acquireLockFile(vaultPath);
   try {
-    // Again, since another run may have made a vault here while the password was typed.
-    await checkEmpty();
-    await createVaultFolder(nodeEngine, folder, password, Date.now());
-    flushToDisk(root, [INDEX_FILE, HEADER_FILE], '');
+    // Another process may have created a vault here during the password prompt.
+    await assertEmpty();
+    await createVaultDirectory(nodeEngine, directory, password, Date.now());
+    flushToDisk(vaultPath, [INDEX_FILE, HEADER_FILE], '');
   } finally {
-    await release();
+    await releaseLock();
   }
-  console.error(printable(`Created a vault in ${root}.`));
+  console.error(replaceControlCharacters(`Created a vault in ${vaultPath}.`));
 }

@@ -2,61 +2,68 @@ import { existsSync, realpathSync, utimesSync } from 'node:fs';
 import { dirname, resolve, sep } from 'node:path';
 
 import { AppError } from '../../src/lib/errors';
-import { joinPath, partPath, splitPath, writeOrRemove } from '../../src/lib/file-io';
+import { getPartialPath, joinPath, splitPath, writeOrDeleteFile } from '../../src/lib/file-io';
 import { countOf } from '../../src/lib/text';
 import { dateOf } from '../../src/lib/tree/entry';
 import { planExport } from '../../src/lib/tree/outside';
-import { openFile } from '../../src/lib/vault/contents';
+import { decryptFile } from '../../src/lib/vault/contents';
 import { exportTree } from '../../src/lib/vault/export-tree';
 import { openVault } from '../disk-vault';
 import { nodeEngine } from '../node/engine';
-import { nodeFiles } from '../node/files';
-import { inTerminal, reportFailures } from '../terminal';
+import { createNodeFileSystem } from '../node/file-system';
+import { reportFailures, runWithProgressBar } from '../terminal';
 
-export async function extract(root: string, out: string): Promise<void> {
-  const { folder, tree } = await openVault(root);
-  refuseInsideVault(root, out);
-  const destination = nodeFiles(out);
-  await destination.makeFolder('');
-  const rules = process.platform === 'win32' ? 'portable' : 'posix';
-  const plan = planExport(tree, tree.children(null), await destination.list(''), rules);
+export async function extractVault(vaultPath: string, outputPath: string): Promise<void> {
+  const { directory, tree } = await openVault(vaultPath);
+  assertOutsideVault(vaultPath, outputPath);
+  const outputDirectory = createNodeFileSystem(outputPath);
+  await outputDirectory.createDirectory('');
+  const nameRules = process.platform === 'win32' ? 'portable' : 'posix';
+  const pathsByEntry = planExport(
+    tree,
+    tree.children(null),
+    await outputDirectory.listEntries(''),
+    nameRules,
+  );
 
-  const { exported, failures } = await inTerminal((batch) =>
-    exportTree(plan, destination, batch, async (file, task, path) => {
-      // A file takes its own name only once every tag has passed.
-      const unproven = joinPath(
-        splitPath(path).folder,
-        partPath(`.tuckaway-${process.pid}-${file.blobName}`),
+  const { exportedCount, failures } = await runWithProgressBar((batchOptions) =>
+    exportTree(pathsByEntry, outputDirectory, batchOptions, async (file, options, path) => {
+      // The file gets its final name only after every tag has been verified.
+      const partialPath = joinPath(
+        splitPath(path).parentPath,
+        getPartialPath(`.tuckaway-${process.pid}-${file.blobName}`),
       );
-      const date = Date.parse(dateOf(file));
-      await writeOrRemove(
-        destination,
-        unproven,
-        (sink) => openFile(nodeEngine, folder, file, sink, task),
-        date,
+      const modifiedAt = Date.parse(dateOf(file));
+      await writeOrDeleteFile(
+        outputDirectory,
+        partialPath,
+        (sink) => decryptFile(nodeEngine, directory, file, sink, options),
+        modifiedAt,
       );
-      await destination.move(unproven, path).catch(async (error: unknown) => {
-        await destination.remove(unproven);
+      await outputDirectory.moveFile(partialPath, path).catch(async (error: unknown) => {
+        await outputDirectory.deletePath(partialPath);
         throw error;
       });
     }),
   );
 
-  // Last, since writing into a folder changes its date.
-  for (const [entry, path] of plan) {
-    if (entry.kind === 'file' || !existsSync(resolve(out, path))) continue;
+  // Directory times are set last, because writing into a directory updates its mtime.
+  for (const [entry, path] of pathsByEntry) {
+    if (entry.kind === 'file' || !existsSync(resolve(outputPath, path))) continue;
     const date = new Date(dateOf(entry));
-    utimesSync(resolve(out, path), date, date);
+    utimesSync(resolve(outputPath, path), date, date);
   }
   reportFailures(failures);
-  console.error(`Extracted ${countOf(exported, 'file')}.`);
+  console.error(`Extracted ${countOf(exportedCount, 'file')}.`);
 }
 
-/** A vault's folder is often synced, so plain files in it would reach the provider. */
-function refuseInsideVault(root: string, out: string): void {
-  let existing = resolve(out);
-  while (!existsSync(existing) && existing !== dirname(existing)) existing = dirname(existing);
-  if ((realpathSync(existing) + sep).startsWith(realpathSync(root) + sep)) {
+/** `vaultPath` is often synced, so plaintext written inside it would be uploaded to the provider. */
+function assertOutsideVault(vaultPath: string, outputPath: string): void {
+  let ancestorPath = resolve(outputPath);
+  while (!existsSync(ancestorPath) && ancestorPath !== dirname(ancestorPath)) {
+    ancestorPath = dirname(ancestorPath);
+  }
+  if ((realpathSync(ancestorPath) + sep).startsWith(realpathSync(vaultPath) + sep)) {
     throw new AppError('invalid-input', {
       message: 'Choose a folder outside the vault for the plain files.',
     });

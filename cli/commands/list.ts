@@ -1,10 +1,10 @@
 import { compareText } from '../../src/lib/text';
 import { dateOf } from '../../src/lib/tree/entry';
 import { openVault } from '../disk-vault';
-import { printable } from '../terminal';
+import { replaceControlCharacters } from '../terminal';
 
-export async function list(root: string, { json }: { json?: boolean }): Promise<void> {
-  const { tree } = await openVault(root);
+export async function listEntries(vaultPath: string, { json }: { json?: boolean }): Promise<void> {
+  const { tree } = await openVault(vaultPath);
   const rows = [...tree.paths()]
     .map(([entry, path]) => ({
       path,
@@ -17,6 +17,6 @@ export async function list(root: string, { json }: { json?: boolean }): Promise<
     .sort((a, b) => compareText(a.path, b.path));
   const lines = json
     ? [JSON.stringify(rows, null, 2)]
-    : rows.map(({ path, kind }) => printable(kind === 'folder' ? `${path}/` : path));
+    : rows.map(({ path, kind }) => replaceControlCharacters(kind === 'folder' ? `${path}/` : path));
   if (lines.length > 0) console.log(lines.join('\n'));
 }

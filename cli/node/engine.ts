@@ -3,22 +3,23 @@ import { setImmediate } from 'node:timers/promises';
 import { MessageChannel } from 'node:worker_threads';
 
 import type { Engine } from '../../src/lib/format/engine';
-import { systemClock } from '../../src/platform/system-clock';
-import { nativeCipher } from '../../src/platform/native-cipher';
+import { createNativeCipher } from '../../src/platform/native-cipher';
+import { createSystemClock } from '../../src/platform/system-clock';
 
-const WORTH_FREEING = 64 * 1024;
+/** Smaller buffers are cheaper to leave to the garbage collector. */
+const MIN_RELEASE_BYTES = 64 * 1024;
 
-// A buffer that is transferred to a closed port is freed on the spot.
+// Transferring an ArrayBuffer to a closed port deallocates it immediately.
 const { port1: closedPort } = new MessageChannel();
 closedPort.close();
 
 export const nodeEngine = {
-  cipher: nativeCipher(crypto, {
-    decodeText: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(),
-    discard({ buffer, length }) {
-      if (length >= WORTH_FREEING && buffer instanceof ArrayBuffer)
+  cipher: createNativeCipher(crypto, {
+    decodeUtf8: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(),
+    releaseBuffer({ buffer, length }) {
+      if (length >= MIN_RELEASE_BYTES && buffer instanceof ArrayBuffer)
         closedPort.postMessage(null, [buffer]);
     },
   }),
-  clock: systemClock(setImmediate),
+  clock: createSystemClock(setImmediate),
 } satisfies Engine;

@@ -35,6 +35,7 @@ const MESSAGES = {
   'provider-full': 'Storage full at provider.',
   'provider-busy': 'The provider is not answering properly. Try again in a moment.',
   'provider-refused': 'The provider refused. Check that this account may change the folder.',
+  'stale-listing': 'The provider is still catching up. Try again in a moment.',
   conflict: 'Another device changed the vault at the same moment.',
 
   unexpected: 'Something went wrong. Try again.',
@@ -42,7 +43,7 @@ const MESSAGES = {
 
 export type ErrorKind = keyof typeof MESSAGES;
 
-/** A failure that we foresee. Code decides by its `kind`; its message is fit to show the user. */
+/** An expected failure. Code branches on `kind`; `message` is safe to show to the user. */
 export class AppError extends Error {
   override readonly name = 'AppError';
 
@@ -54,27 +55,32 @@ export class AppError extends Error {
   }
 }
 
-/** The only part of an error that may be stored, since a system's message can hold a file name. */
-export function errorKind(error: unknown): ErrorKind {
+/** Only the kind may be persisted, because a system error's message can contain a file name. */
+export function getErrorKind(error: unknown): ErrorKind {
   return error instanceof AppError ? error.kind : 'unexpected';
 }
 
-export function isError(error: unknown, ...kinds: ErrorKind[]): boolean {
-  return kinds.includes(errorKind(error));
+export function hasErrorKind(error: unknown, ...kinds: ErrorKind[]): boolean {
+  return kinds.includes(getErrorKind(error));
 }
 
-export function messageFor(kind: ErrorKind): string {
+export function getKindMessage(kind: ErrorKind): string {
   return MESSAGES[kind];
 }
 
-export function errorMessage(error: unknown): string {
+export function getErrorMessage(error: unknown): string {
   return error instanceof AppError ? error.message : MESSAGES.unexpected;
 }
 
-/** A `catch` handler that gives `fallback` for `not-found`, and throws anything else on. */
-export function ifMissing<T>(fallback: T): (error: unknown) => T {
+/** Returns a rejection handler that maps `not-found` to `fallback` and rethrows other errors. */
+export function catchNotFound<T>(fallback: T): (error: unknown) => T {
   return (error) => {
-    if (isError(error, 'not-found')) return fallback;
+    if (hasErrorKind(error, 'not-found')) return fallback;
     throw error;
   };
+}
+
+/** A rejection handler for best-effort operations, or errors that are reported elsewhere. */
+export function ignoreError(): undefined {
+  return undefined;
 }

@@ -1,93 +1,102 @@
-import type { ByteSink, ByteSource, Files, Folder } from '../platform/files';
 import type { Clock } from '../platform/device';
+import type { ByteSink, ByteSource, Directory, FileSystem } from '../platform/files';
 import { MIB } from './bytes';
 import { AppError } from './errors';
-import { stopIfCancelled, type Task } from './task';
+import { type TaskOptions, throwIfAborted } from './task';
 
-export function joinPath(folder: string, name: string): string {
-  return folder === '' ? name : `${folder}/${name}`;
+type WriteContent = (sink: ByteSink) => Promise<void>;
+
+export function joinPath(parentPath: string, name: string): string {
+  if (parentPath === '') return name;
+  return name === '' ? parentPath : `${parentPath}/${name}`;
 }
 
-export function splitPath(path: string): { folder: string; name: string } {
-  const slash = path.lastIndexOf('/');
-  return { folder: path.slice(0, Math.max(slash, 0)), name: path.slice(slash + 1) };
+export function splitPath(path: string): { parentPath: string; name: string } {
+  const slashIndex = path.lastIndexOf('/');
+  return { parentPath: path.slice(0, Math.max(slashIndex, 0)), name: path.slice(slashIndex + 1) };
 }
 
-/** Where a file stays until it is complete. */
-export function partPath(path: string): string {
+/** Returns the temporary path that holds the content of `path` until it is complete. */
+export function getPartialPath(path: string): string {
   return `${path}.part`;
 }
 
-/** Runs `work` on a reader or writer, and closes it whatever happens. */
-export async function closing<Handle extends { close(): Promise<void> }, T>(
-  opening: Promise<Handle>,
-  work: (handle: Handle) => Promise<T>,
+/** Runs `operation` on an open file handle, and closes the handle even if it fails. */
+export async function runWithHandle<Handle extends { close(): Promise<void> }, T>(
+  pendingHandle: Promise<Handle>,
+  operation: (handle: Handle) => Promise<T>,
 ): Promise<T> {
-  const handle = await opening;
+  const handle = await pendingHandle;
   try {
-    return await work(handle);
+    return await operation(handle);
   } finally {
     await handle.close();
   }
 }
 
-/** A file as a source that holds no handle between reads, so that hundreds can wait in a queue. */
-export function fileSource(folder: Folder, path: string, size: number): ByteSource {
+/** The source holds no file descriptor between reads, so hundreds can wait in a queue. */
+export function createFileSource(directory: Directory, path: string, size: number): ByteSource {
   return {
     size,
-    read: (offset, length) => closing(folder.open(path), (file) => file.read(offset, length)),
+    read: (offset, length) =>
+      runWithHandle(directory.openFile(path), (file) => file.read(offset, length)),
   };
 }
 
-/** Reads a whole file. Gives null if it is missing or longer than `limit`. */
-export async function readUpTo(
-  folder: Folder,
+/** Returns null if `path` is not a file or is larger than `maxBytes`. */
+export async function readFileBytes(
+  directory: Directory,
   path: string,
-  limit: number,
+  maxBytes: number,
 ): Promise<Uint8Array | null> {
-  const facts = await folder.stat(path);
-  if (facts?.kind !== 'file' || facts.size > limit) return null;
-  return fileSource(folder, path, facts.size).read(0, facts.size);
+  const stats = await directory.getStats(path);
+  if (stats?.kind !== 'file' || stats.size > maxBytes) return null;
+  return createFileSource(directory, path, stats.size).read(0, stats.size);
 }
 
-/** Creates a file from what `produce` writes, and removes it again if that fails. */
-export async function writeOrRemove(
-  folder: Folder,
+/** Creates `path` from the output of `writeContent`, and deletes it if that fails. */
+export async function writeOrDeleteFile(
+  directory: Directory,
   path: string,
-  produce: (sink: ByteSink) => Promise<void>,
+  writeContent: WriteContent,
   modifiedAt?: number,
 ): Promise<void> {
   try {
-    await closing(folder.create(path, modifiedAt), produce);
+    await runWithHandle(directory.createFile(path, modifiedAt), writeContent);
   } catch (error) {
-    await folder.remove(path);
+    await directory.deletePath(path);
     throw error;
   }
 }
 
-/** Writes under a temporary name first, so that nothing half-written is ever found at `path`. */
-export async function writeWhole(
-  files: Files,
+/** Writes to a temporary path and renames it, so `path` never holds a partial file. */
+export async function writeAndRenameFile(
+  fileSystem: FileSystem,
   path: string,
-  produce: (sink: ByteSink) => Promise<void>,
+  writeContent: WriteContent,
 ): Promise<void> {
-  await writeOrRemove(files, partPath(path), produce);
-  await files.move(partPath(path), path);
+  await writeOrDeleteFile(fileSystem, getPartialPath(path), writeContent);
+  await fileSystem.moveFile(getPartialPath(path), path);
 }
 
-export function writeBytes(files: Files, path: string, bytes: Uint8Array): Promise<void> {
-  return writeWhole(files, path, (sink) => sink.write(bytes));
+export function writeFileBytes(
+  fileSystem: FileSystem,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  return writeAndRenameFile(fileSystem, path, (sink) => sink.write(bytes));
 }
 
 export async function copyBytes(
-  clock: Pick<Clock, 'breathe'>,
+  clock: Pick<Clock, 'yieldIfBusy'>,
   source: ByteSource,
   sink: ByteSink,
-  { signal, onProgress }: Task,
+  { signal, onProgress }: TaskOptions = {},
 ): Promise<void> {
-  for (let offset = 0; offset < source.size;) {
-    await clock.breathe();
-    stopIfCancelled(signal);
+  let offset = 0;
+  while (offset < source.size) {
+    await clock.yieldIfBusy();
+    throwIfAborted(signal);
     const slice = await source.read(offset, Math.min(MIB, source.size - offset));
     if (slice.length === 0) throw new AppError('source-changed');
     await sink.write(slice);

@@ -1,50 +1,83 @@
 import type { Clock, Unsubscribe } from '../platform/device';
 import { AppError } from './errors';
 
-/** How a caller follows and stops long work. Stopped work rejects with `cancelled`. */
-export interface Task {
+/** Progress and cancellation for a long operation. An aborted operation rejects with `cancelled`. */
+export interface TaskOptions {
   signal?: AbortSignal;
-  /** Called with the bytes done so far. */
   onProgress?: (bytesDone: number) => void;
 }
 
-export function stopIfCancelled(signal: AbortSignal | undefined): void {
+/** React Native's `AbortSignal` has no `throwIfAborted` method. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AppError('cancelled');
 }
 
-/** Runs `action` when the signal aborts, or at once if it already has. */
-export function onAbort(signal: AbortSignal | undefined, action: () => void): Unsubscribe {
-  if (signal?.aborted) action();
-  else signal?.addEventListener('abort', action);
-  return () => signal?.removeEventListener('abort', action);
+/** Runs `listener` when `signal` aborts, or immediately if it is already aborted. */
+export function addAbortListener(
+  signal: AbortSignal | undefined,
+  listener: () => void,
+): Unsubscribe {
+  if (signal?.aborted) listener();
+  else signal?.addEventListener('abort', listener);
+  return () => signal?.removeEventListener('abort', listener);
 }
 
-/** Runs `work` with a signal that aborts when any of `signals` does, and leaves no listener. */
-export async function withAnySignal<T>(
+/** Runs `operation` with a signal that aborts when any of `signals` does. Leaks no listeners. */
+export async function runWithSignals<T>(
   signals: (AbortSignal | undefined)[],
-  work: (signal: AbortSignal) => Promise<T>,
+  operation: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
-  const any = new AbortController();
-  const listeners = signals.map((signal) => onAbort(signal, () => any.abort()));
+  const controller = new AbortController();
+  const subscriptions = signals.map((signal) => addAbortListener(signal, () => controller.abort()));
   try {
-    return await work(any.signal);
+    return await operation(controller.signal);
   } finally {
-    listeners.forEach((stop) => stop());
+    for (const unsubscribe of subscriptions) unsubscribe();
+  }
+}
+
+/** Settles like `promise`, or rejects with `cancelled` as soon as `signal` aborts. */
+export function raceWithSignal<T>(
+  promise: Promise<T>,
+  signal: AbortSignal | undefined,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = addAbortListener(signal, () => reject(new AppError('cancelled')));
+    promise.finally(unsubscribe).then(resolve, reject);
+  });
+}
+
+/** Aborts `operation` after `timeoutMs`, and rejects then even if it ignores its signal. */
+export async function runWithTimeout<T>(
+  clock: Pick<Clock, 'setTimer'>,
+  { timeoutMs, signal }: { timeoutMs: number; signal?: AbortSignal },
+  operation: (signal: AbortSignal) => Promise<T>,
+): Promise<T> {
+  const timeout = new AbortController();
+  const cancelTimer = clock.setTimer(timeoutMs, () => timeout.abort());
+  try {
+    return await runWithSignals([signal, timeout.signal], (combined) =>
+      raceWithSignal(operation(combined), combined),
+    );
+  } catch (cause) {
+    throw timeout.signal.aborted ? new Error(`Timed out after ${timeoutMs} ms`, { cause }) : cause;
+  } finally {
+    cancelTimer();
   }
 }
 
 export function sleep(
-  clock: Pick<Clock, 'after'>,
-  ms: number,
+  clock: Pick<Clock, 'setTimer'>,
+  durationMs: number,
   signal?: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    const stopTimer = clock.after(ms, () => {
-      stopListening();
+    const cancelTimer = clock.setTimer(durationMs, () => {
+      unsubscribe();
       resolve();
     });
-    const stopListening = onAbort(signal, () => {
-      stopTimer();
+    const unsubscribe = addAbortListener(signal, () => {
+      cancelTimer();
       reject(new AppError('cancelled'));
     });
   });

@@ -1,30 +1,31 @@
-/** One AES-256-GCM message being encrypted. Calls are awaited one after another. */
-export interface Sealer {
-  /** Gives the ciphertext that is ready, which may be none yet. `plain` may be reused afterwards. */
-  update(plain: Uint8Array): Promise<Uint8Array>;
-  /** Gives the remaining ciphertext, followed by the 16-byte tag. */
-  finish(): Promise<Uint8Array>;
+/** Streaming AES-256-GCM encryption of one message. Await each call before making the next. */
+export interface Encryptor {
+  /** Returns the available ciphertext, which may be empty. `plaintext` may be reused afterwards. */
+  update(plaintext: Uint8Array): Promise<Uint8Array>;
+  /** Returns the remaining ciphertext, followed by the 16-byte tag. */
+  finalize(): Promise<Uint8Array>;
 }
 
-/** One AES-256-GCM message being decrypted. Its output is unproven until `finish` accepts the tag. */
-export interface Opener {
-  /** Gives the plaintext that is ready, which may be none yet. `sealed` may be reused afterwards. */
-  update(sealed: Uint8Array): Promise<Uint8Array>;
-  /** Gives the remaining plaintext, or null when the tag is not the right 16 bytes. */
-  finish(tag: Uint8Array): Promise<Uint8Array | null>;
+/** Streaming AES-256-GCM decryption. Output is unauthenticated until `finalize` accepts the tag. */
+export interface Decryptor {
+  /** Returns the available plaintext, which may be empty. `ciphertext` may be reused afterwards. */
+  update(ciphertext: Uint8Array): Promise<Uint8Array>;
+  /** Returns the remaining plaintext, or null if `tag` fails authentication. */
+  finalize(tag: Uint8Array): Promise<Uint8Array | null>;
 }
 
 /** Native primitives. Every output is a plain `Uint8Array` that the caller owns. */
 export interface Cipher {
-  randomBytes(length: number): Uint8Array;
-  /** PBKDF2-SHA256 to 32 bytes, off the JavaScript thread. */
+  getRandomBytes(length: number): Uint8Array;
+  /** Derives 32 bytes with PBKDF2-SHA256, off the JavaScript thread. */
   deriveKey(password: Uint8Array, salt: Uint8Array, iterations: number): Promise<Uint8Array>;
-  sha256(bytes: Uint8Array): Promise<Uint8Array>;
-  hmacSha256(key: Uint8Array, message: Uint8Array): Promise<Uint8Array>;
-  sealer(key: Uint8Array, iv: Uint8Array, associatedData?: Uint8Array): Sealer;
-  opener(key: Uint8Array, iv: Uint8Array, associatedData?: Uint8Array): Opener;
-  /** UTF-8 to text. It is here because the phone's `TextDecoder` is too slow for a large index. */
-  decodeText(bytes: Uint8Array): string;
-  /** Wipes or frees a buffer that nobody will use again, without waiting for the collector. */
-  discard(bytes: Uint8Array): void;
+  computeSha256(bytes: Uint8Array): Promise<Uint8Array>;
+  computeHmacSha256(key: Uint8Array, message: Uint8Array): Promise<Uint8Array>;
+  /** Copies `key` synchronously, so the caller may zero it as soon as this returns. */
+  createEncryptor(key: Uint8Array, iv: Uint8Array, associatedData?: Uint8Array): Encryptor;
+  createDecryptor(key: Uint8Array, iv: Uint8Array, associatedData?: Uint8Array): Decryptor;
+  /** Native UTF-8 decoding. The phone's `TextDecoder` is a polyfill, too slow for a large index. */
+  decodeUtf8(bytes: Uint8Array): string;
+  /** Zeroes or deallocates `bytes` without waiting for garbage collection. */
+  releaseBuffer(bytes: Uint8Array): void;
 }

@@ -8,44 +8,46 @@ export interface HttpRequest {
 export interface HttpResponse {
   status: number;
   headers: { get(name: string): string | null };
-  /** On Android a body that was cut short arrives as if it were complete. */
+  /** Android resolves a truncated body as complete, so callers must validate its length. */
   body: Uint8Array;
 }
 
-/** One request, with no cookies, cache or deadline. It rejects only when no answer came. */
-export type Http = (url: string, request: HttpRequest) => Promise<HttpResponse>;
+/** Sends one request without cookies, caching or a timeout. Rejects only on a network failure. */
+export type SendHttpRequest = (url: string, request: HttpRequest) => Promise<HttpResponse>;
 
-interface ProviderAddresses {
-  /** Null in a build that was made without one. */
+interface ProviderConfig {
+  /** Null if the build has no OAuth client id for this provider. */
   clientId: string | null;
   authorizeUrl: string;
-  /** An origin, such as `https://www.googleapis.com`. */
+  /** Base URL without a trailing slash, such as `https://www.googleapis.com`. */
   apiUrl: string;
 }
 
-export interface CloudAddresses {
-  /** The OAuth backend, without a trailing slash. Null in a build that was made without one. */
+export interface CloudConfig {
+  /** Base URL of the OAuth backend without a trailing slash. Null if the build has none. */
   backendUrl: string | null;
-  gdrive: ProviderAddresses;
-  dropbox: ProviderAddresses & { contentUrl: string };
+  gdrive: ProviderConfig;
+  dropbox: ProviderConfig & { contentUrl: string };
 }
 
-export interface SignInRequest {
+export interface AuthorizationRequest {
   authorizeUrl: string;
   clientId: string;
-  /** The backend's callback, which forwards to the app. */
+  /** The backend's callback route, which redirects to the app. */
   redirectUri: string;
   scopes: string[];
   extraParams: Record<string, string>;
 }
 
-export interface SignInGrant {
+export interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
 }
 
 /**
- * Runs the code flow with PKCE in the system's browser. Gives null when the user backs out or
- * declines, and rejects with `sign-in-failed` on any other answer, a wrong `state` included.
+ * Runs the OAuth authorization code flow with PKCE in the system browser. Returns null if the user
+ * cancels or denies access. Rejects with `sign-in-failed` on any other error or a `state` mismatch.
  */
-export type SignIn = (request: SignInRequest) => Promise<SignInGrant | null>;
+export type RequestAuthorization = (
+  request: AuthorizationRequest,
+) => Promise<AuthorizationGrant | null>;

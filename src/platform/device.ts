@@ -2,48 +2,47 @@ export type Unsubscribe = () => void;
 
 export type SqlValue = string | number | Uint8Array | null;
 
-/** Runs one statement on the device's only SQLite connection, and gives its rows as arrays. */
-export type Sql = (statement: string, params: SqlValue[]) => Promise<unknown[][]>;
+/** Executes `statement` on the device's single SQLite connection. Returns each row as an array. */
+export type ExecuteSql = (statement: string, params: SqlValue[]) => Promise<unknown[][]>;
 
-/** The keychain. `get` gives null for an absent key, and rejects when the store can't be read. */
-export interface Secrets {
-  get(key: string): Promise<string | null>;
-  set(key: string, value: string): Promise<void>;
-  remove(key: string): Promise<void>;
+export interface SecureStore {
+  /** Returns null if `key` is absent. Rejects if the keychain is unavailable. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
 }
 
-/** `cellular` is any working connection that is not known to be Wi-Fi or wired. */
+/** `cellular` is any working connection that is not known to be Wi-Fi or Ethernet. */
 export type NetworkType = 'wifi' | 'cellular' | 'none';
 
 export interface Network {
-  current(): Promise<NetworkType>;
-  watch(listener: (type: NetworkType) => void): Unsubscribe;
+  getType(): Promise<NetworkType>;
+  addListener(listener: (type: NetworkType) => void): Unsubscribe;
 }
 
-/** `inactive` is iOS's state in the app switcher and under system prompts. */
-export type AppPhase = 'active' | 'inactive' | 'background';
+/** iOS reports `inactive` in the app switcher and while a system prompt is showing. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {
-  watch(listener: (phase: AppPhase) => void): Unsubscribe;
+  addListener(listener: (state: LifecycleState) => void): Unsubscribe;
 }
 
 export interface Clock {
-  /** Wall time in milliseconds. It counts sleep, and the user can set it. */
-  now(): number;
-  /** Milliseconds that never run backwards, but stop while the phone sleeps. */
-  monotonic(): number;
-  /** Runs `action` once after `ms`. Timers stop while the app is in the background. */
-  after(ms: number, action: () => void): Unsubscribe;
-  /** Lets touches through if the thread has been busy for a frame; otherwise resolves at once. */
-  breathe(): Promise<void>;
+  /** Unix time in milliseconds. It advances during sleep, and the user can change it. */
+  getWallTime(): number;
+  /** Milliseconds that never decrease, but do not advance during sleep. */
+  getMonotonicTime(): number;
+  /** Runs `callback` once after `delayMs`. Timers do not fire while the app is in the background. */
+  setTimer(delayMs: number, callback: () => void): Unsubscribe;
+  /** Yields to the event loop if a frame has elapsed since the last yield. */
+  yieldIfBusy(): Promise<void>;
 }
 
 export interface Display {
-  /** Blocks screenshots and recording, and with them Android's picture in the app switcher. */
-  blockCapture(blocked: boolean): Promise<void>;
-  /** Whether the app switcher takes its picture before the app can draw a cover. */
-  readonly coverComesTooLate: boolean;
-  keepAwake(awake: boolean): Promise<void>;
-  /** Empties the image library's caches. */
-  forgetImages(): Promise<void>;
+  /** Blocks screenshots and screen recording. On Android this also blanks the app switcher. */
+  setCaptureBlocked(isBlocked: boolean): Promise<void>;
+  /** True if the app switcher takes its snapshot before the app can render a privacy overlay. */
+  readonly snapshotPrecedesOverlay: boolean;
+  setKeepAwake(isEnabled: boolean): Promise<void>;
+  clearImageCaches(): Promise<void>;
 }

@@ -1,15 +1,15 @@
-/** Bytes of a known length, read in ranges so that no file has to fit in memory. */
+/** Random-access bytes of a known size, so that no file has to fit in memory. */
 export interface ByteSource {
   readonly size: number;
   /**
-   * Gives fewer than `length` bytes only where the source ends. The result may be a view of
-   * `scratch`, which a caller can lend to save an allocation.
+   * Returns fewer than `length` bytes only at the end of the source. The result may be a view of
+   * `buffer`, which the caller can pass to avoid an allocation.
    */
-  read(offset: number, length: number, scratch?: Uint8Array): Promise<Uint8Array>;
+  read(offset: number, length: number, buffer?: Uint8Array): Promise<Uint8Array>;
 }
 
 export interface ByteSink {
-  /** Appends in the order of the calls, which may overlap. Lets go of `bytes` on resolving. */
+  /** Appends `bytes` in call order; calls may overlap. Does not use `bytes` after resolving. */
   write(bytes: Uint8Array): Promise<void>;
 }
 
@@ -21,44 +21,43 @@ export interface FileWriter extends ByteSink {
   close(): Promise<void>;
 }
 
-export interface FolderItem {
+export interface DirectoryEntry {
   name: string;
-  kind: 'file' | 'folder';
+  kind: 'file' | 'directory';
 }
 
-export interface FileFacts {
-  kind: 'file' | 'folder';
+export interface FileStats {
+  kind: 'file' | 'directory';
   size: number;
-  /** Milliseconds since 1970, or null where the system does not say. */
+  /** Unix time in milliseconds, or null if the system reports none. */
   modifiedAt: number | null;
 }
 
 /**
- * A folder and all that it holds. Paths are relative, with "/" between names, and "" is the folder
- * itself. Names are plain text, never URI-encoded. A write that finds no room rejects with
- * `device-full`.
+ * A directory tree. Each `path` is relative and "/"-separated, never URI-encoded; "" is the
+ * directory itself. A write rejects with `device-full` if the volume has no free space.
  */
-export interface Folder {
-  /** Empty when there is no such folder. */
-  list(path: string): Promise<FolderItem[]>;
-  /** Null when nothing is there. */
-  stat(path: string): Promise<FileFacts | null>;
-  /** Rejects with `not-found` when there is no such file. */
-  open(path: string): Promise<FileReader>;
-  /** Starts an empty file in an existing folder, dated `modifiedAt` where the system allows it. */
-  create(path: string, modifiedAt?: number): Promise<FileWriter>;
-  /** Makes its parents too. An existing folder is fine. */
-  makeFolder(path: string): Promise<void>;
-  /** Removes a file, or a folder with its contents. Nothing being there is fine. */
-  remove(path: string): Promise<void>;
-  /** An address that image, video and PDF views can load until the file is removed. */
-  uri(path: string, mime: string): Promise<string>;
+export interface Directory {
+  /** Returns an empty array if `path` does not exist. */
+  listEntries(path: string): Promise<DirectoryEntry[]>;
+  /** Returns null if `path` does not exist. */
+  getStats(path: string): Promise<FileStats | null>;
+  /** Rejects with `not-found` if `path` does not exist. */
+  openFile(path: string): Promise<FileReader>;
+  /** Creates or truncates a file in an existing directory. Sets `modifiedAt` where supported. */
+  createFile(path: string, modifiedAt?: number): Promise<FileWriter>;
+  /** Creates `path` and its missing parents. Succeeds if it already exists. */
+  createDirectory(path: string): Promise<void>;
+  /** Deletes a file, or a directory recursively. Succeeds if `path` does not exist. */
+  deletePath(path: string): Promise<void>;
+  /** Returns a URI that image, video and PDF views can load until the file is deleted. */
+  getUri(path: string, mime: string): Promise<string>;
 }
 
-/** A folder of our own, where files can also be renamed and continued. */
-export interface Files extends Folder {
-  /** Moves a file, replacing one at `to`. On a phone the replacing is not atomic. */
-  move(from: string, to: string): Promise<void>;
-  /** Continues a file at its end, creating it if need be. */
-  append(path: string): Promise<FileWriter>;
+/** A directory that the app owns, which also supports renaming and appending. */
+export interface FileSystem extends Directory {
+  /** Replaces any file at `targetPath`. On a phone the replacement is not atomic. */
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Creates the file if it does not exist. */
+  openForAppend(path: string): Promise<FileWriter>;
 }

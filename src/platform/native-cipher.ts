@@ -2,17 +2,17 @@ import type { Cipher } from './cipher';
 
 const TAG_BYTES = 16;
 
-interface Gcm {
+interface GcmContext {
   setAAD(bytes: Uint8Array): unknown;
   update(bytes: Uint8Array): Uint8Array;
   final(): Uint8Array;
 }
 
-interface Digest {
+interface HashContext {
   update(bytes: Uint8Array): { digest(): Uint8Array };
 }
 
-/** The part of `node:crypto` that we use, which react-native-quick-crypto also offers. */
+/** The subset of `node:crypto` that is used here. react-native-quick-crypto has the same API. */
 export interface CryptoModule {
   randomFillSync(bytes: Uint8Array): unknown;
   pbkdf2(
@@ -21,35 +21,35 @@ export interface CryptoModule {
     iterations: number,
     length: number,
     digest: 'sha256',
-    done: (error: Error | null, key?: Uint8Array) => void,
+    callback: (error: Error | null, key?: Uint8Array) => void,
   ): void;
-  createHash(algorithm: 'sha256'): Digest;
-  createHmac(algorithm: 'sha256', key: Uint8Array): Digest;
+  createHash(algorithm: 'sha256'): HashContext;
+  createHmac(algorithm: 'sha256', key: Uint8Array): HashContext;
   createCipheriv(
     algorithm: 'aes-256-gcm',
     key: Uint8Array,
     iv: Uint8Array,
-  ): Gcm & { getAuthTag(): Uint8Array };
+  ): GcmContext & { getAuthTag(): Uint8Array };
   createDecipheriv(
     algorithm: 'aes-256-gcm',
     key: Uint8Array,
     iv: Uint8Array,
-  ): Gcm & { setAuthTag(tag: Uint8Array): unknown };
+  ): GcmContext & { setAuthTag(tag: Uint8Array): unknown };
 }
 
-/** Both modules give Buffers, which Expo's native modules refuse. */
-function plain(buffer: Uint8Array): Uint8Array {
+/** Both crypto modules return `Buffer` instances, which Expo's native modules reject. */
+function toUint8Array(buffer: Uint8Array): Uint8Array {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 }
 
-export function nativeCipher(
+export function createNativeCipher(
   crypto: CryptoModule,
-  memory: Pick<Cipher, 'decodeText' | 'discard'>,
+  buffers: Pick<Cipher, 'decodeUtf8' | 'releaseBuffer'>,
 ): Cipher {
   return {
-    ...memory,
+    ...buffers,
 
-    randomBytes(length) {
+    getRandomBytes(length) {
       const bytes = new Uint8Array(length);
       crypto.randomFillSync(bytes);
       return bytes;
@@ -58,39 +58,40 @@ export function nativeCipher(
     deriveKey: (password, salt, iterations) =>
       new Promise((resolve, reject) => {
         crypto.pbkdf2(password, salt, iterations, 32, 'sha256', (error, key) => {
-          if (key) resolve(plain(key));
-          else reject(new Error('Key derivation failed', { cause: error }));
+          if (key) resolve(toUint8Array(key));
+          else reject(new Error(`PBKDF2 failed with iterations=${iterations}`, { cause: error }));
         });
       }),
 
-    sha256: async (bytes) => plain(crypto.createHash('sha256').update(bytes).digest()),
+    computeSha256: async (bytes) =>
+      toUint8Array(crypto.createHash('sha256').update(bytes).digest()),
 
-    hmacSha256: async (key, message) =>
-      plain(crypto.createHmac('sha256', key).update(message).digest()),
+    computeHmacSha256: async (key, message) =>
+      toUint8Array(crypto.createHmac('sha256', key).update(message).digest()),
 
-    sealer(key, iv, associatedData) {
-      const gcm = crypto.createCipheriv('aes-256-gcm', key, iv);
-      if (associatedData) gcm.setAAD(associatedData);
+    createEncryptor(key, iv, associatedData) {
+      const context = crypto.createCipheriv('aes-256-gcm', key, iv);
+      if (associatedData) context.setAAD(associatedData);
       return {
-        update: async (bytes) => plain(gcm.update(bytes)),
-        async finish() {
-          gcm.final();
-          return plain(gcm.getAuthTag());
+        update: async (plaintext) => toUint8Array(context.update(plaintext)),
+        async finalize() {
+          context.final();
+          return toUint8Array(context.getAuthTag());
         },
       };
     },
 
-    opener(key, iv, associatedData) {
-      const gcm = crypto.createDecipheriv('aes-256-gcm', key, iv);
-      if (associatedData) gcm.setAAD(associatedData);
+    createDecryptor(key, iv, associatedData) {
+      const context = crypto.createDecipheriv('aes-256-gcm', key, iv);
+      if (associatedData) context.setAAD(associatedData);
       return {
-        update: async (bytes) => plain(gcm.update(bytes)),
-        async finish(tag) {
-          // Both modules would accept a shorter tag, which is easier to forge.
+        update: async (ciphertext) => toUint8Array(context.update(ciphertext)),
+        async finalize(tag) {
+          // Both modules accept a truncated tag, which is easier to forge.
           if (tag.length !== TAG_BYTES) return null;
-          gcm.setAuthTag(tag);
+          context.setAuthTag(tag);
           try {
-            return plain(gcm.final());
+            return toUint8Array(context.final());
           } catch {
             return null;
           }

@@ -2,27 +2,28 @@ import type { Clock } from './device';
 
 const FRAME_MS = 16;
 
-/** `nextTurn` must let waiting events run, without a timer: Android stops those in the background. */
-export function systemClock(nextTurn: () => Promise<unknown>): Clock {
-  let lastTurn = 0;
-  let turn: Promise<void> | null = null;
+/** `yieldToEventLoop` must not use a timer, because Android suspends timers in the background. */
+export function createSystemClock(yieldToEventLoop: () => Promise<unknown>): Clock {
+  let lastYieldAt = 0;
+  let pendingYield: Promise<void> | null = null;
 
   return {
-    now: () => Date.now(),
-    monotonic: () => performance.now(),
+    getWallTime: () => Date.now(),
+    getMonotonicTime: () => performance.now(),
 
-    after(ms, action) {
-      const timer = setTimeout(action, ms);
+    setTimer(delayMs, callback) {
+      const timer = setTimeout(callback, delayMs);
       return () => clearTimeout(timer);
     },
 
-    breathe() {
-      if (Math.abs(Date.now() - lastTurn) < FRAME_MS) return Promise.resolve();
-      // Jobs share the turn, or each would take a frame of its own before touches got theirs.
-      return (turn ??= nextTurn().then(() => {
-        lastTurn = Date.now();
-        turn = null;
-      }));
+    yieldIfBusy() {
+      if (Math.abs(Date.now() - lastYieldAt) < FRAME_MS) return Promise.resolve();
+      // Concurrent callers share one yield, so together they block for one frame, not one each.
+      pendingYield ??= yieldToEventLoop().then(() => {
+        lastYieldAt = Date.now();
+        pendingYield = null;
+      });
+      return pendingYield;
     },
   };
 }

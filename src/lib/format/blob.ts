@@ -1,136 +1,98 @@
-import type { Opener, Sealer } from '../../platform/cipher';
 import type { ByteSink, ByteSource } from '../../platform/files';
 import { MIB } from '../bytes';
-import { AppError, type ErrorKind } from '../errors';
-import { stopIfCancelled, type Task } from '../task';
+import { AppError } from '../errors';
+import type { TaskOptions } from '../task';
 import { BOX_OVERHEAD, IV_BYTES, TAG_BYTES } from './box';
+import { CipherPipeline } from './cipher-pipeline';
 import type { Engine } from './engine';
-import { WriteBehind } from './write-behind';
 
-// A file of up to 64 MiB is one sealed box. A larger one is its chunk size and then a box for each
-// chunk, bound to the chunk's number so that storage cannot reorder them.
+// A file of up to 64 MiB is one sealed box. A larger file is a chunk size prefix followed by one
+// box per chunk, with the chunk index as associated data so that storage cannot reorder them.
 
-const MAX_SINGLE_BOX = 64 * MIB;
+const MAX_SINGLE_BOX_BYTES = 64 * MIB;
 const CHUNK_BYTES = 4 * MIB;
 const PREFIX_BYTES = 4;
+const CHUNK_INDEX_BYTES = 8;
 
-/** How much goes through the cipher at once, whatever the size of the box. */
-const SLICE_BYTES = MIB;
-
-export function blobLength(size: number): number {
-  if (size <= MAX_SINGLE_BOX) return size + BOX_OVERHEAD;
-  return PREFIX_BYTES + size + Math.ceil(size / CHUNK_BYTES) * BOX_OVERHEAD;
+export function getBlobLength(fileSize: number): number {
+  if (fileSize <= MAX_SINGLE_BOX_BYTES) return fileSize + BOX_OVERHEAD;
+  return PREFIX_BYTES + fileSize + Math.ceil(fileSize / CHUNK_BYTES) * BOX_OVERHEAD;
 }
 
-/** Rejects with `source-changed` unless `plain` holds exactly as many bytes as it says. */
-export function sealBlob(
+/** Rejects with `source-changed` unless `plaintext` yields exactly `plaintext.size` bytes. */
+export async function encryptBlob(
   engine: Engine,
   key: Uint8Array,
-  plain: ByteSource,
+  plaintext: ByteSource,
   sink: ByteSink,
-  task: Task = {},
+  options: TaskOptions = {},
 ): Promise<void> {
-  const { output, pass } = pipe(engine, plain, sink, task, 'source-changed');
-  return output.around(async () => {
-    if (plain.size > MAX_SINGLE_BOX) await output.write(bigEndian(CHUNK_BYTES, PREFIX_BYTES));
-    for (const { length, associatedData } of boxes(plain.size)) {
-      const iv = engine.cipher.randomBytes(IV_BYTES);
-      const sealer = engine.cipher.sealer(key, iv, associatedData);
-      await output.write(iv);
-      await pass(length, sealer);
-      await output.write(await sealer.finish());
+  const pipeline = new CipherPipeline(engine, plaintext, sink, options, 'source-changed');
+  try {
+    if (plaintext.size > MAX_SINGLE_BOX_BYTES)
+      await pipeline.writeBytes(encodeBigEndian(CHUNK_BYTES, PREFIX_BYTES));
+    for (const { length, associatedData } of iterateBoxes(plaintext.size)) {
+      const iv = engine.cipher.getRandomBytes(IV_BYTES);
+      const encryptor = engine.cipher.createEncryptor(key, iv, associatedData);
+      await pipeline.writeBytes(iv);
+      await pipeline.transformBytes(length, encryptor);
+      await pipeline.writeBytes(await encryptor.finalize());
     }
-    if ((await plain.read(plain.size, 1)).length > 0) throw new AppError('source-changed');
-  });
+    const trailingBytes = await plaintext.read(plaintext.size, 1);
+    if (trailingBytes.length > 0) throw new AppError('source-changed');
+  } finally {
+    await pipeline.close();
+  }
 }
 
 /**
- * Decrypts the blob of a file of `size` bytes, or rejects with `damaged`. What `sink` receives is
- * unproven until this resolves, and must not be shown or handed on before then.
+ * Decrypts the blob of a file of `fileSize` bytes, or rejects with `damaged`. The bytes written to
+ * `sink` are unauthenticated until this resolves, and must not be displayed or shared before then.
  */
-export async function openBlob(
+export async function decryptBlob(
   engine: Engine,
   key: Uint8Array,
-  size: number,
+  fileSize: number,
   blob: ByteSource,
   sink: ByteSink,
-  task: Task = {},
+  options: TaskOptions = {},
 ): Promise<void> {
-  if (blob.size !== blobLength(size)) throw new AppError('damaged');
-  const { output, take, pass } = pipe(engine, blob, sink, task, 'damaged');
-  await output.around(async () => {
-    if (size > MAX_SINGLE_BOX) {
-      const prefix = await take(PREFIX_BYTES);
+  if (blob.size !== getBlobLength(fileSize)) throw new AppError('damaged');
+  const pipeline = new CipherPipeline(engine, blob, sink, options, 'damaged');
+  try {
+    if (fileSize > MAX_SINGLE_BOX_BYTES) {
+      const prefix = await pipeline.readBytes(PREFIX_BYTES);
       const chunkSize = new DataView(prefix.buffer, prefix.byteOffset).getUint32(0);
       if (chunkSize !== CHUNK_BYTES) throw new AppError('damaged');
     }
-    for (const { length, associatedData } of boxes(size)) {
-      const opener = engine.cipher.opener(key, await take(IV_BYTES), associatedData);
-      await pass(length, opener);
-      const rest = await opener.finish(await take(TAG_BYTES));
-      if (!rest) throw new AppError('damaged');
-      stopIfCancelled(task.signal);
-      await output.write(rest);
+    for (const { length, associatedData } of iterateBoxes(fileSize)) {
+      const iv = await pipeline.readBytes(IV_BYTES);
+      const decryptor = engine.cipher.createDecryptor(key, iv, associatedData);
+      await pipeline.transformBytes(length, decryptor);
+      const remainder = await decryptor.finalize(await pipeline.readBytes(TAG_BYTES));
+      if (!remainder) throw new AppError('damaged');
+      await pipeline.writeBytes(remainder);
     }
-  });
+  } finally {
+    await pipeline.close();
+  }
 }
 
-function* boxes(size: number): Generator<{ length: number; associatedData?: Uint8Array }> {
-  if (size <= MAX_SINGLE_BOX) {
-    yield { length: size };
+function* iterateBoxes(
+  fileSize: number,
+): Generator<{ length: number; associatedData?: Uint8Array }> {
+  if (fileSize <= MAX_SINGLE_BOX_BYTES) {
+    yield { length: fileSize };
     return;
   }
-  for (let number = 0; number * CHUNK_BYTES < size; number++) {
-    const length = Math.min(CHUNK_BYTES, size - number * CHUNK_BYTES);
-    yield { length, associatedData: bigEndian(number, 8) };
+  for (let chunkIndex = 0; chunkIndex * CHUNK_BYTES < fileSize; chunkIndex++) {
+    const length = Math.min(CHUNK_BYTES, fileSize - chunkIndex * CHUNK_BYTES);
+    yield { length, associatedData: encodeBigEndian(chunkIndex, CHUNK_INDEX_BYTES) };
   }
 }
 
-function bigEndian(value: number, length: number): Uint8Array {
-  const bytes = new Uint8Array(length);
-  new DataView(bytes.buffer).setUint32(length - 4, value);
+function encodeBigEndian(value: number, byteCount: number): Uint8Array {
+  const bytes = new Uint8Array(byteCount);
+  new DataView(bytes.buffer).setUint32(byteCount - 4, value);
   return bytes;
-}
-
-interface Pipe {
-  output: WriteBehind;
-  /** Gives exactly the source's next `length` bytes. */
-  take: (length: number, scratch?: Uint8Array) => Promise<Uint8Array>;
-  /** Sends the source's next `length` bytes through a cipher to the output. */
-  pass: (length: number, through: Sealer | Opener) => Promise<void>;
-}
-
-function pipe(
-  { cipher, clock }: Engine,
-  source: ByteSource,
-  sink: ByteSink,
-  { signal, onProgress }: Task,
-  ifShort: ErrorKind,
-): Pipe {
-  const output = new WriteBehind(cipher, sink, 2 * SLICE_BYTES);
-  let offset = 0;
-  let passed = 0;
-
-  const take: Pipe['take'] = async (length, scratch) => {
-    const bytes = await source.read(offset, length, scratch);
-    if (bytes.length !== length) throw new AppError(ifShort);
-    offset += length;
-    return bytes;
-  };
-
-  const pass: Pipe['pass'] = async (length, through) => {
-    const scratch = new Uint8Array(Math.min(length, SLICE_BYTES));
-    for (const end = passed + length; passed < end;) {
-      await clock.breathe();
-      const slice = await take(Math.min(end - passed, SLICE_BYTES), scratch);
-      const result = await through.update(slice);
-      stopIfCancelled(signal);
-      await output.write(result);
-      passed += slice.length;
-      onProgress?.(passed);
-    }
-    cipher.discard(scratch);
-  };
-
-  return { output, take, pass };
 }

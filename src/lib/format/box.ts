@@ -11,12 +11,12 @@ export const BOX_OVERHEAD = IV_BYTES + TAG_BYTES;
 export async function sealBox(
   cipher: Cipher,
   key: Uint8Array,
-  plain: Uint8Array,
+  plaintext: Uint8Array,
   associatedData?: Uint8Array,
 ): Promise<Uint8Array> {
-  const iv = cipher.randomBytes(IV_BYTES);
-  const sealer = cipher.sealer(key, iv, associatedData);
-  return concatBytes([iv, await sealer.update(plain), await sealer.finish()]);
+  const iv = cipher.getRandomBytes(IV_BYTES);
+  const encryptor = cipher.createEncryptor(key, iv, associatedData);
+  return concatBytes([iv, await encryptor.update(plaintext), await encryptor.finalize()]);
 }
 
 /** Gives null if the box is not what `key` sealed. The caller knows what that means. */
@@ -27,9 +27,9 @@ export async function openBox(
   associatedData?: Uint8Array,
 ): Promise<Uint8Array | null> {
   if (box.length < BOX_OVERHEAD) return null;
-  const opener = cipher.opener(key, box.subarray(0, IV_BYTES), associatedData);
-  const head = await opener.update(box.subarray(IV_BYTES, -TAG_BYTES));
-  const rest = await opener.finish(box.subarray(-TAG_BYTES));
+  const decryptor = cipher.createDecryptor(key, box.subarray(0, IV_BYTES), associatedData);
+  const head = await decryptor.update(box.subarray(IV_BYTES, -TAG_BYTES));
+  const rest = await decryptor.finalize(box.subarray(-TAG_BYTES));
   if (!rest) return null;
   return rest.length === 0 ? head : concatBytes([head, rest]);
 }

@@ -4,5 +4,5 @@ import type { Clock } from '../../platform/device';
 /** What reading and writing the format needs from a platform. */
 export interface Engine {
   cipher: Cipher;
-  clock: Pick<Clock, 'breathe'>;
+  clock: Pick<Clock, 'yieldIfBusy'>;
 }

@@ -12,12 +12,12 @@ export function toBlobName(bytes: Uint8Array): string {
   return hex.encode(bytes).slice(0, BLOB_NAME_LENGTH);
 }
 
-export function newBlobName(cipher: Cipher): string {
-  return toBlobName(cipher.randomBytes(Math.ceil(BLOB_NAME_LENGTH / 2)));
+export function generateBlobName(cipher: Cipher): string {
+  return toBlobName(cipher.getRandomBytes(Math.ceil(BLOB_NAME_LENGTH / 2)));
 }
 
 /** Keys are checked here, when used, so that one bad key costs one file and not the index. */
-export function keyOf(file: Pick<FileEntry, 'fileKey'>): Uint8Array {
+export function decodeFileKey(file: Pick<FileEntry, 'fileKey'>): Uint8Array {
   try {
     const key = base64.decode(file.fileKey);
     if (key.length !== KEY_BYTES) throw new RangeError('A file key has the wrong length');

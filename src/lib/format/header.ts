@@ -63,9 +63,9 @@ export async function createHeader(
   now: number,
 ): Promise<{ bytes: Uint8Array; key: MasterKey }> {
   acceptPassword(password);
-  const salt = base64.encode(cipher.randomBytes(SALT_BYTES));
+  const salt = base64.encode(cipher.getRandomBytes(SALT_BYTES));
   const kdf: Header['kdf'] = { alg: 'pbkdf2-sha256', iterations: ITERATIONS, salt };
-  const key = cipher.randomBytes(KEY_BYTES);
+  const key = cipher.getRandomBytes(KEY_BYTES);
   const box = await withPasswordKey(cipher, password, kdf, (kek) => sealBox(cipher, kek, key));
   const header: Header = {
     format: 1,

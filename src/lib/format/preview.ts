@@ -2,7 +2,7 @@ import type { Cipher } from '../../platform/cipher';
 import { MIB, utf8 } from '../bytes';
 import type { FileEntry } from '../tree/entry';
 import { openBox, sealBox } from './box';
-import { keyOf, toBlobName } from './file-key';
+import { decodeFileKey, toBlobName } from './file-key';
 
 export const PREVIEW_SIDE = 384;
 
@@ -14,12 +14,12 @@ const LABEL = utf8('preview');
 type Keyed = Pick<FileEntry, 'fileKey'>;
 
 /** The name follows from the file's key, so any device can add or find a preview later. */
-export async function previewName(cipher: Cipher, file: Keyed): Promise<string> {
-  return toBlobName(await cipher.hmacSha256(keyOf(file), LABEL));
+export async function getPreviewBlobName(cipher: Cipher, file: Keyed): Promise<string> {
+  return toBlobName(await cipher.computeHmacSha256(decodeFileKey(file), LABEL));
 }
 
 export function sealPreview(cipher: Cipher, file: Keyed, jpeg: Uint8Array): Promise<Uint8Array> {
-  return sealBox(cipher, keyOf(file), jpeg, LABEL);
+  return sealBox(cipher, decodeFileKey(file), jpeg, LABEL);
 }
 
 export function openPreview(
@@ -27,5 +27,5 @@ export function openPreview(
   file: Keyed,
   blob: Uint8Array,
 ): Promise<Uint8Array | null> {
-  return openBox(cipher, keyOf(file), blob, LABEL);
+  return openBox(cipher, decodeFileKey(file), blob, LABEL);
 }

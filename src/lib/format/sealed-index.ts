@@ -21,14 +21,14 @@ export async function sealIndex(
   index: Index,
   limit: number = MAX_INDEX_BYTES,
 ): Promise<Uint8Array> {
-  const iv = cipher.randomBytes(IV_BYTES);
-  const sealer = cipher.sealer(key.borrow(), iv);
+  const iv = cipher.getRandomBytes(IV_BYTES);
+  const encryptor = cipher.createEncryptor(key.borrow(), iv);
   const parts = [iv];
   for (const slice of jsonSlices(index)) {
-    parts.push(await sealer.update(utf8(slice)));
-    await clock.breathe();
+    parts.push(await encryptor.update(utf8(slice)));
+    await clock.yieldIfBusy();
   }
-  const sealed = concatBytes([...parts, await sealer.finish()]);
+  const sealed = concatBytes([...parts, await encryptor.finalize()]);
   if (sealed.length > limit) throw new AppError('vault-full');
   return sealed;
 }
@@ -39,11 +39,11 @@ export async function openIndex(
   key: MasterKey,
   sealed: Uint8Array,
 ): Promise<Index | null> {
-  const plain = await openBox(cipher, key.borrow(), sealed);
-  if (!plain) return null;
-  const json = cipher.decodeText(plain);
-  cipher.discard(plain);
-  await clock.breathe();
+  const plaintext = await openBox(cipher, key.borrow(), sealed);
+  if (!plaintext) return null;
+  const json = cipher.decodeUtf8(plaintext);
+  cipher.releaseBuffer(plaintext);
+  await clock.yieldIfBusy();
   try {
     return toIndex(JSON.parse(json));
   } catch {

@@ -1,7 +1,7 @@
 import type { ByteSink, ByteSource } from '../../platform/files';
-import type { Task } from '../task';
+import type { TaskOptions } from '../task';
 
-/** A file at a provider. With only a path, it means whichever file has that path. */
+/** Identifies a remote file. With only `path`, it matches any file at that path. */
 export interface FileRef {
   /** Relative to the store's folder, such as `index.enc` or `data/<blobName>.bin`. */
   path: string;
@@ -10,68 +10,68 @@ export interface FileRef {
   revision?: string;
 }
 
-export interface StoredItem extends Required<FileRef> {
+export interface RemoteItem extends Required<FileRef> {
   name: string;
   kind: 'file' | 'folder';
 }
 
-export interface GetOptions extends Task {
-  /** The first byte wanted. Progress counts from the start of the file all the same. */
+export interface GetOptions extends TaskOptions {
+  /** Offset of the first byte to read. `onProgress` still counts from the start of the file. */
   start?: number;
-  /** The byte to stop before, where the file is longer than that. */
+  /** Exclusive end offset, clamped to the file size. */
   end?: number;
 }
 
-export interface PutOptions extends Task {
-  /** The revision to replace. Without it the path must be free, or hold these very bytes. */
+export interface PutOptions extends TaskOptions {
+  /** The revision to replace. Without it, the path must be free or hold identical bytes. */
   expectedRevision?: string;
-  /** A twin left by a retry does no harm, so the store need spend no request on preventing one. */
-  repeatable?: boolean;
-  /** Lets a later `put` of the same bytes go on where this one stopped, also after a restart. */
-  resume?: { saved: string | null; save(state: string): Promise<void> };
+  /** True if a duplicate left by a retry is harmless, so no request is spent on preventing one. */
+  allowsDuplicate?: boolean;
+  /** The last value passed to `saveResumeState` by an earlier `put` of the same bytes. */
+  resumeState?: string | null;
+  saveResumeState?: (resumeState: string) => Promise<void>;
 }
 
 /**
- * One folder at a provider. Passing faults are retried inside. What remains rejects with `offline`,
- * `relink`, `provider-full`, `provider-busy`, `provider-refused` or `cancelled`, or as noted below.
+ * One folder at a provider. Transient failures are retried internally. Every method can reject with
+ * `offline`, `relink`, `provider-full`, `provider-busy`, `provider-refused` or `cancelled`.
  */
 export interface VaultStore {
   /**
-   * True where `put` never replaces and never conflicts, but adds a file beside any namesake, as
-   * on Drive. False where a path holds one file and writes are conditional, as on Dropbox.
+   * True if `put` always creates a new file, even when one has the same name (Drive). False if a
+   * path holds one file and writes are conditional (Dropbox).
    */
-  readonly allowsEqualNames: boolean;
+  readonly allowsDuplicateNames: boolean;
 
-  /** How many `put`s to keep waiting on the store. It paces and batches them itself. */
-  readonly putsAtOnce: number;
+  /** How many `put` calls to keep in flight. The store throttles and batches them itself. */
+  readonly putConcurrency: number;
 
   /**
-   * Everything directly in a folder, namesakes included, or a rejection: never a part. `list('')`
-   * rejects with `not-found` if the store's folder is gone or in the trash. A missing subfolder is
-   * empty. On Drive a listing can be minutes behind.
+   * Returns all direct children of `folderPath`, including duplicates, and never a partial list.
+   * `list('')` rejects with `not-found` if the store's folder is deleted or trashed. A missing
+   * subfolder is empty. On Drive the result can be minutes out of date.
    */
-  list(folder: string, task?: Task): Promise<StoredItem[]>;
+  list(folderPath: string, options?: TaskOptions): Promise<RemoteItem[]>;
 
   /**
-   * Writes a file to `sink`, a bounded part at a time; a part that was cut short is fetched again.
-   * Of namesakes it reads the lowest id that has `file.size`. Rejects with `not-found`, with
-   * `conflict` if `file.revision` is no longer current, and with `damaged` if the provider itself
-   * reports another length than `file.size`.
+   * Streams `file` to `sink` in bounded parts, and refetches a truncated part. Among duplicates it
+   * reads the lowest id whose size is `file.size`. Rejects with `not-found`, with `conflict` if
+   * `file.revision` is outdated, or with `damaged` if the remote size differs from `file.size`.
    */
   get(file: FileRef, sink: ByteSink, options?: GetOptions): Promise<void>;
 
   /**
-   * Stores a file, and checks the provider's answer against what was sent. Progress is first
-   * reported when sending begins. Rejects with `conflict` if the path is not as expected.
+   * Uploads `source` and verifies the provider's response against it. `onProgress` is first called
+   * when sending starts. Rejects with `conflict` if the precondition on `path` fails.
    */
-  put(path: string, bytes: ByteSource, options?: PutOptions): Promise<StoredItem>;
+  put(path: string, source: ByteSource, options?: PutOptions): Promise<RemoteItem>;
 
   /**
-   * Deletes files for good. A bare path takes its namesakes too. One that is already gone, or is no
-   * longer at the given revision, is passed over.
+   * Permanently deletes `files`. A ref without `id` also matches duplicates. Skips a file that is
+   * already deleted or is no longer at its `revision`.
    */
-  delete(files: readonly FileRef[], task?: Task): Promise<void>;
+  delete(files: readonly FileRef[], options?: TaskOptions): Promise<void>;
 
-  /** Makes a folder directly in the store's folder. Rejects with `name-taken` if one is there. */
-  makeFolder(name: string, task?: Task): Promise<StoredItem>;
+  /** Creates a direct subfolder. Rejects with `name-taken` if `name` exists, ignoring case. */
+  makeFolder(name: string, options?: TaskOptions): Promise<RemoteItem>;
 }

@@ -1,12 +1,11 @@
 import pMap from 'p-map';
 
 import { totalSize } from '../collections';
-import { isError } from '../errors';
-import { stopIfCancelled, type Task } from '../task';
+import { hasErrorKind } from '../errors';
+import { type TaskOptions, throwIfAborted } from '../task';
 import { type Entry, type FileEntry, isFile } from '../tree/entry';
 
-/** Something that a job had to leave out, and why. */
-export interface Failure {
+export interface BatchFailure {
   name: string;
   error: unknown;
 }
@@ -18,68 +17,74 @@ export interface BatchProgress {
   bytesTotal: number;
 }
 
-export interface Batch {
+export interface BatchOptions {
   signal: AbortSignal;
   onProgress: (progress: BatchProgress) => void;
 }
 
-export interface Step {
+export interface BatchTask {
+  /** Identifies the file in a `BatchFailure`. */
   name: string;
   size: number | null;
-  run: (task: Task) => Promise<void>;
+  processFile: (options: TaskOptions) => Promise<void>;
 }
 
-/** A step for each file among entries with their paths. */
-export function stepsFor(
-  paths: ReadonlyMap<Entry, string>,
-  run: (file: FileEntry, task: Task, path: string) => Promise<void>,
-): Step[] {
-  return [...paths].flatMap(([entry, path]) =>
-    isFile(entry)
-      ? { name: path, size: entry.size, run: (task: Task) => run(entry, task, path) }
-      : [],
-  );
+/** Creates one task for each file in `pathsByEntry`. Folders are skipped. */
+export function createFileTasks(
+  pathsByEntry: ReadonlyMap<Entry, string>,
+  processFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<void>,
+): BatchTask[] {
+  const tasks: BatchTask[] = [];
+  for (const [entry, path] of pathsByEntry) {
+    if (!isFile(entry)) continue;
+    tasks.push({
+      name: path,
+      size: entry.size,
+      processFile: (options) => processFile(entry, options, path),
+    });
+  }
+  return tasks;
 }
 
-/** Enough to keep the cipher busy while other files wait for the disk or the network. */
-const FILES_AT_ONCE = 3;
+/** High enough to keep the cipher busy while other files wait for disk or network I/O. */
+const FILE_CONCURRENCY = 3;
 
 /**
- * Works through many files, where one that fails doesn't stop the rest. Gives the failures. When
- * cancelled, it rejects only after the steps under way have cleaned up.
+ * Runs all `tasks` and returns their failures; one failure does not stop the others. If `signal`
+ * aborts, rejects with `cancelled` after the running tasks have cleaned up.
  */
 export async function runBatch(
-  steps: readonly Step[],
-  { signal, onProgress }: Batch,
-): Promise<Failure[]> {
+  tasks: readonly BatchTask[],
+  { signal, onProgress }: BatchOptions,
+): Promise<BatchFailure[]> {
   const progress = {
     filesDone: 0,
-    filesTotal: steps.length,
+    filesTotal: tasks.length,
     bytesDone: 0,
-    bytesTotal: totalSize(steps),
+    bytesTotal: totalSize(tasks),
   };
-  const failures: Failure[] = [];
+  const failures: BatchFailure[] = [];
 
-  const runStep = async ({ name, size, run }: Step): Promise<void> => {
+  const runTask = async ({ name, size, processFile }: BatchTask): Promise<void> => {
     if (signal.aborted) return;
-    let counted = 0;
-    const countUpTo = (bytes: number): void => {
-      const reached = Math.max(counted, Math.min(bytes, size ?? 0));
-      progress.bytesDone += reached - counted;
-      counted = reached;
+    let reportedBytes = 0;
+    const reportBytes = (bytesDone: number): void => {
+      const clampedBytes = Math.max(reportedBytes, Math.min(bytesDone, size ?? 0));
+      progress.bytesDone += clampedBytes - reportedBytes;
+      reportedBytes = clampedBytes;
       onProgress({ ...progress });
     };
     try {
-      await run({ signal, onProgress: countUpTo });
+      await processFile({ signal, onProgress: reportBytes });
     } catch (error) {
-      if (!isError(error, 'cancelled')) failures.push({ name, error });
+      if (!hasErrorKind(error, 'cancelled') || !signal.aborted) failures.push({ name, error });
     }
     progress.filesDone++;
-    countUpTo(Infinity);
+    reportBytes(Infinity);
   };
 
   onProgress({ ...progress });
-  await pMap(steps, runStep, { concurrency: FILES_AT_ONCE });
-  stopIfCancelled(signal);
+  await pMap(tasks, runTask, { concurrency: FILE_CONCURRENCY });
+  throwIfAborted(signal);
   return failures;
 }

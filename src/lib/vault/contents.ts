@@ -2,79 +2,80 @@ import { base64 } from '@scure/base';
 import mime from 'mime';
 import { v4 as uuid } from 'uuid';
 
-import type { PickedFile } from '../../platform/exchange';
-import type { ByteSink, Files, Folder } from '../../platform/files';
-import { closing, writeWhole } from '../file-io';
-import { openBlob, sealBlob } from '../format/blob';
+import type { ByteSink, Directory, FileSystem } from '../../platform/files';
+import type { PickedFile } from '../../platform/pickers';
+import { runWithHandle, writeAndRenameFile } from '../file-io';
+import { decryptBlob, encryptBlob } from '../format/blob';
 import { KEY_BYTES } from '../format/box';
 import type { Engine } from '../format/engine';
-import { keyOf } from '../format/file-key';
-import type { Task } from '../task';
+import { decodeFileKey } from '../format/file-key';
+import type { TaskOptions } from '../task';
 import { contentDate, type NewFile } from '../tree/entry';
-import { blobPath } from './layout';
+import { getBlobPath } from './layout';
 
-const UNKNOWN_TYPE = 'application/octet-stream';
+const DEFAULT_MEDIA_TYPE = 'application/octet-stream';
 
-/** A file on its way into a vault's folder `parentId`. */
-export interface Arrival {
-  source: PickedFile;
-  /** What to call it in a message. */
-  path: string;
+export interface ImportSource {
+  file: PickedFile;
+  /** Identifies the file in error messages. */
+  displayPath: string;
+  /** The destination folder in the vault, or null for the root. */
   parentId: string | null;
 }
 
-/** Encrypts a file into the vault's folder under a new key, and gives its entry for the index. */
-export function sealFile(
+/** Encrypts `file` under a new key into `vaultDirectory`, and returns its uncommitted entry. */
+export function encryptFile(
   engine: Engine,
-  folder: Files,
-  { source, parentId }: Arrival,
+  vaultDirectory: FileSystem,
+  { file, parentId }: ImportSource,
   blobName: string,
-  task?: Task,
+  options?: TaskOptions,
 ): Promise<NewFile> {
-  return closing(source.open(), async (plain) => {
-    const key = engine.cipher.randomBytes(KEY_BYTES);
-    await writeWhole(folder, blobPath(blobName), (sink) =>
-      sealBlob(engine, key, plain, sink, task),
+  return runWithHandle(file.openFile(), async (plaintext) => {
+    const key = engine.cipher.getRandomBytes(KEY_BYTES);
+    await writeAndRenameFile(vaultDirectory, getBlobPath(blobName), (sink) =>
+      encryptBlob(engine, key, plaintext, sink, options),
     );
     return {
       id: uuid(),
       parentId,
       kind: 'file',
-      name: source.name,
-      size: plain.size,
-      mime: mediaType(source),
+      name: file.name,
+      size: plaintext.size,
+      mime: detectMediaType(file),
       blobName,
       fileKey: base64.encode(key),
-      ...contentDate(source.modifiedAt),
+      ...contentDate(file.modifiedAt),
     };
   });
 }
 
-/** Decrypts a file from a vault's folder. What `sink` receives is unproven until this resolves. */
-export function openFile(
+/** The bytes written to `sink` are unauthenticated until this resolves. */
+export function decryptFile(
   engine: Engine,
-  folder: Folder,
+  vaultDirectory: Directory,
   file: NewFile,
   sink: ByteSink,
-  task?: Task,
+  options?: TaskOptions,
 ): Promise<void> {
-  return closing(folder.open(blobPath(file.blobName)), (blob) =>
-    openBlob(engine, keyOf(file), file.size, blob, sink, task),
+  return runWithHandle(vaultDirectory.openFile(getBlobPath(file.blobName)), (blob) =>
+    decryptBlob(engine, decodeFileKey(file), file.size, blob, sink, options),
   );
 }
 
-/** Rejects with `damaged` or `not-found` unless the file's blob is whole. */
-export function checkFile(
+/** Authenticates the blob of `file`. Rejects with `damaged` or `not-found`. */
+export function verifyFile(
   engine: Engine,
-  folder: Folder,
+  vaultDirectory: Directory,
   file: NewFile,
-  task?: Task,
+  options?: TaskOptions,
 ): Promise<void> {
-  return openFile(engine, folder, file, { write: () => Promise.resolve() }, task);
+  return decryptFile(engine, vaultDirectory, file, { write: () => Promise.resolve() }, options);
 }
 
-function mediaType(source: PickedFile): string {
-  const reported = source.mime?.split(';')[0]?.trim().toLowerCase();
-  if (reported && reported !== UNKNOWN_TYPE && !reported.includes('*')) return reported;
-  return mime.getType(source.name) ?? UNKNOWN_TYPE;
+function detectMediaType(file: PickedFile): string {
+  const reportedType = file.mime?.split(';')[0]?.trim().toLowerCase();
+  if (reportedType && reportedType !== DEFAULT_MEDIA_TYPE && !reportedType.includes('*'))
+    return reportedType;
+  return mime.getType(file.name) ?? DEFAULT_MEDIA_TYPE;
 }

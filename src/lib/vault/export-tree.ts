@@ -1,29 +1,32 @@
-import type { Folder } from '../../platform/files';
-import { stopIfCancelled, type Task } from '../task';
+import type { Directory } from '../../platform/files';
+import { type TaskOptions, throwIfAborted } from '../task';
 import type { Entry, FileEntry } from '../tree/entry';
-import { type Batch, type Failure, runBatch, stepsFor } from './batch';
+import { type BatchFailure, type BatchOptions, createFileTasks, runBatch } from './batch';
 
 export interface ExportResult {
-  exported: number;
-  failures: Failure[];
+  exportedCount: number;
+  failures: BatchFailure[];
 }
 
-/** Makes the folders of an export plan in `destination`, and has `writeFile` fill them. */
+/** Creates the directories of `pathsByEntry` in `outputDirectory`, then calls `writeFile` per file. */
 export async function exportTree(
-  plan: ReadonlyMap<Entry, string>,
-  destination: Folder,
-  batch: Batch,
-  writeFile: (file: FileEntry, task: Task, path: string) => Promise<void>,
+  pathsByEntry: ReadonlyMap<Entry, string>,
+  outputDirectory: Directory,
+  options: BatchOptions,
+  writeFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<void>,
 ): Promise<ExportResult> {
-  const unmade: Failure[] = [];
-  for (const [{ kind }, path] of plan) {
+  const directoryFailures: BatchFailure[] = [];
+  for (const [{ kind }, path] of pathsByEntry) {
     if (kind === 'file') continue;
-    stopIfCancelled(batch.signal);
-    await destination
-      .makeFolder(path)
-      .catch((error: unknown) => unmade.push({ name: path, error }));
+    throwIfAborted(options.signal);
+    await outputDirectory
+      .createDirectory(path)
+      .catch((error: unknown) => directoryFailures.push({ name: path, error }));
   }
-  const steps = stepsFor(plan, writeFile);
-  const unwritten = await runBatch(steps, batch);
-  return { exported: steps.length - unwritten.length, failures: unmade.concat(unwritten) };
+  const tasks = createFileTasks(pathsByEntry, writeFile);
+  const fileFailures = await runBatch(tasks, options);
+  return {
+    exportedCount: tasks.length - fileFailures.length,
+    failures: directoryFailures.concat(fileFailures),
+  };
 }
