@@ -31,6 +31,8 @@ const MESSAGES = {
   'needs-wifi': 'Waiting for Wi-Fi.',
   relink: 'Re-link account.',
   'sign-in-failed': 'Signing in did not work. Try again.',
+  'cloud-not-configured':
+    'This copy of Tuckaway was built without cloud sign-in. Local vaults work as usual.',
   'backend-unavailable': 'The sign-in service did not answer. Try again.',
   'provider-full': 'Storage full at provider.',
   'provider-busy': 'The provider is not answering properly. Try again in a moment.',
