@@ -16,6 +16,7 @@ closedPort.close();
 export const nodeEngine = {
   cipher: createNativeCipher(crypto, {
     decodeUtf8: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(),
+    encodeBase64: (bytes) => Buffer.from(bytes).toString('base64'),
     releaseBuffer({ buffer, length }) {
       if (length >= MIN_RELEASE_BYTES && buffer instanceof ArrayBuffer)
         closedPort.postMessage(null, [buffer]);

@@ -20,6 +20,7 @@ const MESSAGES = {
   // The device
   'device-full': 'This device is full. Free some space and try again.',
   'source-changed': 'The file changed while it was being read. Add it again.',
+  'copy-failed': 'The copy does not match the original. Try again, or choose another place.',
   interrupted: 'Adding this file was interrupted. Add it again.',
   'media-denied': 'Tuckaway has no access to your photos.',
   'original-unavailable':

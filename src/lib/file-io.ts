@@ -87,20 +87,26 @@ export function writeFileBytes(
   return writeAndRenameFile(fileSystem, path, (sink) => sink.write(bytes));
 }
 
-export async function copyBytes(
+/** Copies `path` from `source` to the same path in `target`, in constant memory. */
+export function copyFile(
   clock: Pick<Clock, 'yieldIfBusy'>,
-  source: ByteSource,
-  sink: ByteSink,
+  source: Directory,
+  target: Directory,
+  path: string,
   { signal, onProgress }: TaskOptions = {},
 ): Promise<void> {
-  let offset = 0;
-  while (offset < source.size) {
-    await clock.yieldIfBusy();
-    throwIfAborted(signal);
-    const slice = await source.read(offset, Math.min(MIB, source.size - offset));
-    if (slice.length === 0) throw new AppError('source-changed');
-    await sink.write(slice);
-    offset += slice.length;
-    onProgress?.(offset);
-  }
+  return runWithHandle(source.openFile(path), (reader) =>
+    writeOrDeleteFile(target, path, async (sink) => {
+      let offset = 0;
+      while (offset < reader.size) {
+        await clock.yieldIfBusy();
+        throwIfAborted(signal);
+        const slice = await reader.read(offset, Math.min(MIB, reader.size - offset));
+        if (slice.length === 0) throw new AppError('copy-failed');
+        await sink.write(slice);
+        offset += slice.length;
+        onProgress?.(offset);
+      }
+    }),
+  );
 }

@@ -26,6 +26,7 @@ export interface Cipher {
   createDecryptor(key: Uint8Array, iv: Uint8Array, associatedData?: Uint8Array): Decryptor;
   /** Native UTF-8 decoding. The phone's `TextDecoder` is a polyfill, too slow for a large index. */
   decodeUtf8(bytes: Uint8Array): string;
+  encodeBase64(bytes: Uint8Array): string;
   /** Zeroes or deallocates `bytes` without waiting for garbage collection. */
   releaseBuffer(bytes: Uint8Array): void;
 }

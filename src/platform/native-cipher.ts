@@ -44,7 +44,7 @@ function toUint8Array(buffer: Uint8Array): Uint8Array {
 
 export function createNativeCipher(
   crypto: CryptoModule,
-  buffers: Pick<Cipher, 'decodeUtf8' | 'releaseBuffer'>,
+  buffers: Pick<Cipher, 'decodeUtf8' | 'encodeBase64' | 'releaseBuffer'>,
 ): Cipher {
   return {
     ...buffers,

@@ -5,8 +5,26 @@ import { AppError } from '../errors';
 import { type BackendClient, type Tokens, tokensSchema } from './backend-client';
 import type { AccessTokenSource } from './provider';
 
-export function getTokenKey(accountId: string): string {
+/** The keychain cannot be enumerated, so this key lists the accounts that have tokens in it. */
+const ACCOUNT_IDS_KEY = 'account_ids';
+
+function getTokenKey(accountId: string): string {
   return `prov_${accountId}`;
+}
+
+async function listAccountIds(secureStore: SecureStore): Promise<string[]> {
+  return (await secureStore.getItem(ACCOUNT_IDS_KEY))?.split(' ').filter(Boolean) ?? [];
+}
+
+/** Deletes the tokens of every account not in `linkedIds`. On iOS they survive an uninstall. */
+export async function deleteOrphanedTokens(
+  secureStore: SecureStore,
+  linkedIds: readonly string[],
+): Promise<void> {
+  const orphanedIds = (await listAccountIds(secureStore)).filter((id) => !linkedIds.includes(id));
+  if (orphanedIds.length === 0) return;
+  for (const id of orphanedIds) await secureStore.deleteItem(getTokenKey(id));
+  await secureStore.setItem(ACCOUNT_IDS_KEY, linkedIds.join(' '));
 }
 
 /** Owns the OAuth tokens of one account, which are persisted only in the secure store. */
@@ -36,7 +54,11 @@ export class TokenManager implements AccessTokenSource {
   }
 
   saveTokens(tokens: Tokens): Promise<void> {
-    return this.storeMutex.runExclusive(() => this.writeTokens(tokens));
+    return this.storeMutex.runExclusive(async () => {
+      const accountIds = new Set(await listAccountIds(this.secureStore)).add(this.accountId);
+      await this.secureStore.setItem(ACCOUNT_IDS_KEY, [...accountIds].join(' '));
+      await this.writeTokens(tokens);
+    });
   }
 
   deleteTokens(): Promise<void> {

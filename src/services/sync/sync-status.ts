@@ -1,0 +1,36 @@
+import type { VaultRef } from '../../lib/db/schema';
+import type { ErrorKind } from '../../lib/errors';
+import type { VaultStorage } from '../storage';
+import { isOpenUpload } from '../storage/transfer-queue';
+import { hasUnpublishedChanges } from './publication';
+
+/** These resolve without the user's help, so they are shown as `pending`. */
+const WAITING_KINDS: ErrorKind[] = [
+  'offline',
+  'needs-wifi',
+  'stale-listing',
+  'cancelled',
+  'locked',
+];
+
+/** Derives the sync badge. `errorKinds` holds the last error of each sync phase that has one. */
+export function computeSyncStatus(
+  storage: VaultStorage,
+  isRunning: boolean,
+  errorKinds: readonly ErrorKind[],
+): Pick<VaultRef, 'syncState' | 'syncError'> {
+  if (isRunning) return { syncState: 'syncing', syncError: null };
+
+  const transfers = storage.transferQueue.listTransfers();
+  const failure =
+    errorKinds.find((kind) => !WAITING_KINDS.includes(kind)) ??
+    transfers.find((transfer) => isOpenUpload(transfer) && transfer.state === 'failed')?.error;
+  if (failure)
+    return { syncState: failure === 'conflict' ? 'conflict' : 'error', syncError: failure };
+
+  const isPending =
+    errorKinds.length > 0 ||
+    hasUnpublishedChanges(storage) ||
+    transfers.some((transfer) => isOpenUpload(transfer) || transfer.state === 'queued');
+  return { syncState: isPending ? 'pending' : 'idle', syncError: null };
+}
