@@ -1,7 +1,7 @@
 import type { VaultRef } from '../../lib/db/schema';
 import { getPartialPath, joinPath } from '../../lib/file-io';
 import { scopeFileSystem } from '../../lib/subdirectory';
-import { getBlobPath } from '../../lib/vault/layout';
+import { DATA_DIRECTORY, getBlobPath } from '../../lib/vault/layout';
 import type { Platform } from '../../platform';
 import type { FileSystem } from '../../platform/files';
 import { BLOB_CACHE_ROOT } from '../paths';
@@ -15,14 +15,18 @@ export class BlobStorage {
   /** Increases whenever an uploaded blob is deleted to free space. */
   evictionCount = 0;
 
+  private readonly vaultPath: string;
+  private readonly cachePath: string;
   private readonly namesInUse: string[] = [];
 
   constructor(
     private readonly platform: Platform,
     ref: VaultRef,
   ) {
-    this.vaultDirectory = scopeFileSystem(platform.fileSystem, ref.localPath);
-    this.cacheDirectory = scopeFileSystem(platform.fileSystem, joinPath(BLOB_CACHE_ROOT, ref.id));
+    this.vaultPath = ref.localPath;
+    this.cachePath = joinPath(BLOB_CACHE_ROOT, ref.id);
+    this.vaultDirectory = scopeFileSystem(platform.fileSystem, this.vaultPath);
+    this.cacheDirectory = scopeFileSystem(platform.fileSystem, this.cachePath);
   }
 
   /** Returns the directory that holds `blobName`, or null if it is not on this device. */
@@ -60,6 +64,20 @@ export class BlobStorage {
     if (this.namesInUse.includes(blobName)) return;
     await this.vaultDirectory.deletePath(getBlobPath(blobName));
     this.evictionCount++;
+  }
+
+  /** Moves `blobName` between the two directories. Returns false if it is being read. */
+  async moveBlob(blobName: string, destination: 'vault' | 'cache'): Promise<boolean> {
+    if (this.namesInUse.includes(blobName)) return false;
+    const [sourceRoot, targetRoot] =
+      destination === 'vault' ? [this.cachePath, this.vaultPath] : [this.vaultPath, this.cachePath];
+    const { fileSystem } = this.platform;
+    await fileSystem.createDirectory(joinPath(targetRoot, DATA_DIRECTORY));
+    await fileSystem.moveFile(
+      joinPath(sourceRoot, getBlobPath(blobName)),
+      joinPath(targetRoot, getBlobPath(blobName)),
+    );
+    return true;
   }
 
   /** Deletes every complete or partial copy of `blobNames` on this device. */

@@ -89,12 +89,10 @@ async function listLocalPreviews(
 ): Promise<{ entryId: string; blobName: string }[]> {
   const localNames = new Set(await listBlobNames(blobs.vaultDirectory));
   const previews = await Promise.all(
-    files
-      .filter(isMedia)
-      .map(async (file) => ({
-        entryId: file.id,
-        blobName: await previewStorage.getBlobName(file),
-      })),
+    files.filter(isMedia).map(async (file) => ({
+      entryId: file.id,
+      blobName: await previewStorage.getBlobName(file),
+    })),
   );
   return previews.filter(({ blobName }) => localNames.has(blobName));
 }

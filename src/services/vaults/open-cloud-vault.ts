@@ -1,4 +1,4 @@
-import { writeFileBytes } from '../../lib/file-io';
+import { writeFileBytes, writeOrDeleteFile } from '../../lib/file-io';
 import { parseHeader } from '../../lib/format/header';
 import type { FolderListing } from '../../lib/providers/provider';
 import { HEADER_FILE } from '../../lib/vault/layout';
@@ -37,7 +37,10 @@ export async function openCloudVault(
     if (providerAccountId !== accountId || remoteFolderId !== folderId) continue;
     const localHeader = await readHeader(vault.blobs.vaultDirectory).catch(ignoreError);
     // A lost local header is restored, which makes the vault's queued uploads readable again.
-    if (!localHeader) await writeFileBytes(vault.blobs.vaultDirectory, HEADER_FILE, header);
+    if (!localHeader)
+      await writeOrDeleteFile(vault.blobs.vaultDirectory, HEADER_FILE, (sink) =>
+        sink.write(header),
+      );
     if (parseHeader(localHeader ?? header).vaultId === parseHeader(header).vaultId) return vault;
   }
 

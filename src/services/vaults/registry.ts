@@ -121,15 +121,13 @@ export class VaultRegistry {
     };
     await database.runTransaction(async ({ orm }) => {
       await orm.insert(vaultRefs).values(ref);
-      await orm
-        .insert(syncCheckpoints)
-        .values({
-          vaultId,
-          commitCount: 0,
-          publishedCommitCount: 0,
-          deletedRemovalCount: 0,
-          lastSweepAt: createdAt,
-        });
+      await orm.insert(syncCheckpoints).values({
+        vaultId,
+        commitCount: 0,
+        publishedCommitCount: 0,
+        deletedRemovalCount: 0,
+        lastSweepAt: createdAt,
+      });
     });
     return this.addToStore(ref);
   }
