@@ -1,6 +1,10 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { nodeEngine } from './node/engine';
+import { createNodeFileSystem, flushToDisk } from './node/file-system';
+import { readPassword } from './password';
+import { reportError } from './terminal';
 import { AppError } from '../src/lib/errors';
 import { getPartialPath, writeOrDeleteFile } from '../src/lib/file-io';
 import type { MasterKey } from '../src/lib/format/master-key';
@@ -17,10 +21,6 @@ import {
   readMasterKey,
 } from '../src/lib/vault/vault-directory';
 import type { FileSystem } from '../src/platform/files';
-import { nodeEngine } from './node/engine';
-import { createNodeFileSystem, flushToDisk } from './node/file-system';
-import { readPassword } from './password';
-import { reportError } from './terminal';
 
 export const LOCK_FILE = '.lock';
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { getOrMake } from '../../src/lib/collections';
 import type { Content, ContentStore } from './content-store';
+import { getOrMake } from '../../src/lib/collections';
 
 export const ROOT_ID = 'root';
 
@@ -112,7 +112,7 @@ export class Account {
     parentId: string,
     name: string,
     content: Content | null,
-    id: string = generateId(),
+    id = generateId(),
   ): StoredNode {
     return this.indexNode({ id, parentId, name, content, isTrashed: false, createdAt: Date.now() });
   }

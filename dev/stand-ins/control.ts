@@ -1,8 +1,8 @@
 import express, { Router } from 'express';
 
-import type { ProviderId } from '../../src/lib/providers/provider';
 import type { Account, AccountFaults } from './account';
 import type { AccountRegistry } from './account-registry';
+import type { ProviderId } from '../../src/lib/providers/provider';
 
 export interface AccountSummary {
   providerId: string;

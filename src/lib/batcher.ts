@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import type { Clock, Unsubscribe } from '../platform/device';
 import { inBatches } from './collections';
 import { addAbortListener, raceWithSignal } from './task';
+import type { Clock, Unsubscribe } from '../platform/device';
 
 interface BatcherOptions<Input, Output> {
   maxBatchSize: number;

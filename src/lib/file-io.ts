@@ -1,8 +1,8 @@
-import type { Clock } from '../platform/device';
-import type { ByteSink, ByteSource, Directory, FileSystem } from '../platform/files';
 import { MIB } from './bytes';
 import { AppError } from './errors';
 import { type TaskOptions, throwIfAborted } from './task';
+import type { Clock } from '../platform/device';
+import type { ByteSink, ByteSource, Directory, FileSystem } from '../platform/files';
 
 type WriteContent = (sink: ByteSink) => Promise<void>;
 

@@ -1,5 +1,5 @@
-import type { Directory, FileSystem } from '../platform/files';
 import { joinPath } from './file-io';
+import type { Directory, FileSystem } from '../platform/files';
 
 /** Returns a view of `parent` whose paths are relative to `rootPath`. */
 export function scopeDirectory(parent: Directory, rootPath: string): Directory {

@@ -1,5 +1,5 @@
-import type { Clock, Unsubscribe } from '../platform/device';
 import { AppError } from './errors';
+import type { Clock, Unsubscribe } from '../platform/device';
 
 /** Progress and cancellation for a long operation. An aborted operation rejects with `cancelled`. */
 export interface TaskOptions {

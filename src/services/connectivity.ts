@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SettingsService } from './settings';
 import { AppError } from '../lib/errors';
 import { runWithSignals } from '../lib/task';
 import type { NetworkType } from '../platform/device';
-import type { SettingsService } from './settings';
 
 /** The reason why provider requests are not allowed. */
 export type NetworkBlocker = 'offline' | 'needs-wifi';

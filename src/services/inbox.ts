@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { PickedFile } from '../platform/pickers';
 import type { ServiceContext } from './context';
+import type { PickedFile } from '../platform/pickers';
 
 /** Files shared from other apps that are waiting for the user to choose a destination. */
 export class Inbox {

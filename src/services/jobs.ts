@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { WakeLock } from './wake-lock';
 import { runWithSignals } from '../lib/task';
 import type { BatchOptions, BatchProgress } from '../lib/vault/batch';
 import type { Clock } from '../platform/device';
-import type { WakeLock } from './wake-lock';
 
 export const PROGRESS_INTERVAL_MS = 200;
 

@@ -1,7 +1,7 @@
+import type { Services } from '.';
 import { joinPath } from '../lib/file-io';
 import { DATA_DIRECTORY } from '../lib/vault/layout';
 import type { Platform } from '../platform';
-import type { Services } from '.';
 import { BLOB_CACHE_ROOT, PLAINTEXT_ROOT } from './paths';
 
 export interface StorageUsage {

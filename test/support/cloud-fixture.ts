@@ -1,19 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 
+import { createStandInAuthorizer } from './stand-in-sign-in';
+import { TestDevice } from './test-device';
+import { AcceleratedClock } from './virtual-clock';
 import { getStandInCloudConfig } from '../../dev/stand-in-config';
 import { startStandIns } from '../../dev/stand-ins/server';
 import { utf8 } from '../../src/lib/bytes';
 import { sendFetchRequest } from '../../src/platform/fetch-http';
-import { createStandInAuthorizer } from './stand-in-sign-in';
-import { TestDevice } from './test-device';
-import { AcceleratedClock } from './virtual-clock';
 
 // Importing this module starts the stand-ins for the duration of the test file.
+
+// Every concurrent upload listens on one AbortSignal, which Node would report as a leak.
+setMaxListeners(1000);
 
 let standIns;
 let dataDirectory;

@@ -1,5 +1,8 @@
 import type { Database } from 'sql.js';
 
+import { MemoryVolume } from './memory-file-system';
+import { createSqlExecutor, openSqlite } from './sqlite';
+import type { VirtualClock } from './virtual-clock';
 import { nodeEngine } from '../../cli/node/engine';
 import { utf8 } from '../../src/lib/bytes';
 import type { Provider, ProviderId } from '../../src/lib/providers/provider';
@@ -8,9 +11,6 @@ import type { Cipher } from '../../src/platform/cipher';
 import type { LifecycleState, NetworkType } from '../../src/platform/device';
 import type { PickedFile } from '../../src/platform/pickers';
 import { createServices, type Services } from '../../src/services';
-import { MemoryVolume } from './memory-file-system';
-import { createSqlExecutor, openSqlite } from './sqlite';
-import type { VirtualClock } from './virtual-clock';
 
 export const PICKER_COPIES_PATH = 'cache/picker';
 
@@ -62,7 +62,7 @@ export class TestDevice {
   async relaunchApp(): Promise<void> {
     this.killApp();
     this.onWrite = null;
-    
+
     this.process = { isAlive: true, networkListeners: [], lifecycleListeners: [] };
     this.services = await createServices(this.createPlatform(this.process), this.options.providers);
   }

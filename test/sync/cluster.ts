@@ -1,13 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { ModelProvider } from './model-provider';
+import { Random } from './random';
 import { utf8 } from '../../src/lib/bytes';
 import { AppError } from '../../src/lib/errors';
 import { raceWithSignal, throwIfAborted } from '../../src/lib/task';
 import { fastCipher, TestDevice } from '../support/test-device';
 import { createCloudVault, getOnlyVault, openExistingVault } from '../support/vault-helpers';
 import { VirtualClock } from '../support/virtual-clock';
-import { ModelProvider } from './model-provider';
-import { Random } from './random';
 
 const PROVIDER_CONFIG = { clientId: 'model', authorizeUrl: '', apiUrl: '', contentUrl: '' };
 

@@ -1,6 +1,3 @@
-import { AppError } from '../../src/lib/errors';
-import { retryTransfers } from '../../src/services/vault/transfer-actions';
-import { getOnlyVault, PASSWORD } from '../support/vault-helpers';
 import {
   COMMON_ACTIONS,
   CRASH_FAULTS,
@@ -12,6 +9,9 @@ import {
 } from './actions';
 import { Cluster } from './cluster';
 import { expectInvariants, History } from './invariants';
+import { AppError } from '../../src/lib/errors';
+import { retryTransfers } from '../../src/services/vault/transfer-actions';
+import { getOnlyVault, PASSWORD } from '../support/vault-helpers';
 
 const STEP_COUNT = 160;
 const DAY_MS = 24 * 3_600_000;

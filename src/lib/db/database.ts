@@ -22,7 +22,8 @@ export class Database {
   constructor(private readonly executeSql: ExecuteSql) {
     this.orm = drizzle(
       async (statement, params) => ({ rows: await executeSql(statement, params as SqlValue[]) }),
-      undefined, { casing: 'snake_case' },
+      undefined,
+      { casing: 'snake_case' },
     );
   }
 

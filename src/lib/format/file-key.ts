@@ -2,8 +2,8 @@ import { base64, hex } from '@scure/base';
 
 import type { Cipher } from '../../platform/cipher';
 import { AppError } from '../errors';
-import type { FileEntry } from '../tree/entry';
 import { KEY_BYTES } from './box';
+import type { FileEntry } from '../tree/entry';
 
 const BLOB_NAME_LENGTH = 21;
 

@@ -1,8 +1,8 @@
 import type { Cipher } from '../../platform/cipher';
 import { MIB, utf8 } from '../bytes';
-import type { FileEntry } from '../tree/entry';
 import { openBox, sealBox } from './box';
 import { decodeFileKey, toBlobName } from './file-key';
+import type { FileEntry } from '../tree/entry';
 
 export const PREVIEW_SIDE = 384;
 

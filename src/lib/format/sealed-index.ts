@@ -1,10 +1,10 @@
 import { concatBytes, MIB, utf8 } from '../bytes';
 import { AppError } from '../errors';
-import type { Index } from '../tree/entry';
 import { IV_BYTES, openBox } from './box';
 import type { Engine } from './engine';
 import { toIndex } from './index-guard';
 import type { MasterKey } from './master-key';
+import type { Index } from '../tree/entry';
 
 /** Readers refuse a longer index, so none is ever written. */
 export const MAX_INDEX_BYTES = 128 * MIB;
@@ -19,7 +19,7 @@ export async function sealIndex(
   { cipher, clock }: Engine,
   key: MasterKey,
   index: Index,
-  limit: number = MAX_INDEX_BYTES,
+  limit = MAX_INDEX_BYTES,
 ): Promise<Uint8Array> {
   const iv = cipher.getRandomBytes(IV_BYTES);
   const encryptor = cipher.createEncryptor(key.borrow(), iv);

@@ -5,7 +5,6 @@ import type { Entry } from './entry';
 const MAX_NAME_LENGTH = 255;
 const MAX_EXTENSION_LENGTH = 16;
 
-// eslint-disable-next-line no-control-regex -- control characters are just what names exclude
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f]/g;
 
 type Named = Pick<Entry, 'name' | 'kind'>;
@@ -41,7 +40,7 @@ export function acceptName(typed: string, maxLength?: number): string {
 }
 
 /** Turns any name from outside into a valid one. */
-export function mendName({ name, kind }: Named, fit: Fit = fitCharacters): string {
+export function mendName({ name, kind }: Named, fit = fitCharacters): string {
   const clean = tidyName(name).replace(CONTROL_CHARACTERS, '_').replaceAll('/', '_');
   if (clean === '' || clean === '.' || clean === '..') return 'Untitled';
   return fit(...splitExtension({ name: clean, kind }));
@@ -72,7 +71,7 @@ export class FolderNames {
 
   constructor(
     present: readonly { name: string }[],
-    private readonly fit: Fit = fitCharacters,
+    private readonly fit = fitCharacters,
     private readonly suffix: (attempt: number) => string = numbered,
   ) {
     this.taken = new Set(present.map(({ name }) => nameKey(name)));

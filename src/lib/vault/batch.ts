@@ -1,7 +1,6 @@
 import pMap from 'p-map';
 
 import { totalSize } from '../collections';
-import { hasErrorKind } from '../errors';
 import { type TaskOptions, throwIfAborted } from '../task';
 import { type Entry, type FileEntry, isFile } from '../tree/entry';
 
@@ -77,7 +76,7 @@ export async function runBatch(
     try {
       await processFile({ signal, onProgress: reportBytes });
     } catch (error) {
-      if (!hasErrorKind(error, 'cancelled') || !signal.aborted) failures.push({ name, error });
+      failures.push({ name, error });
     }
     progress.filesDone++;
     reportBytes(Infinity);

@@ -5,13 +5,13 @@ import { v4 as uuid } from 'uuid';
 import type { ByteSink, Directory, FileSystem } from '../../platform/files';
 import type { PickedFile } from '../../platform/pickers';
 import { runWithHandle, writeAndRenameFile } from '../file-io';
+import { getBlobPath } from './layout';
 import { decryptBlob, encryptBlob } from '../format/blob';
 import { KEY_BYTES } from '../format/box';
 import type { Engine } from '../format/engine';
 import { decodeFileKey } from '../format/file-key';
 import type { TaskOptions } from '../task';
 import { contentDate, type NewFile } from '../tree/entry';
-import { getBlobPath } from './layout';
 
 const DEFAULT_MEDIA_TYPE = 'application/octet-stream';
 

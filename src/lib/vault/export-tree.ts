@@ -1,7 +1,7 @@
 import type { Directory } from '../../platform/files';
 import { type TaskOptions, throwIfAborted } from '../task';
-import type { Entry, FileEntry } from '../tree/entry';
 import { type BatchFailure, type BatchOptions, createFileTasks, runBatch } from './batch';
+import type { Entry, FileEntry } from '../tree/entry';
 
 export interface ExportResult {
   exportedCount: number;

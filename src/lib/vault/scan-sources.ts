@@ -2,12 +2,12 @@ import type { Directory, FileStats } from '../../platform/files';
 import type { PickedFile } from '../../platform/pickers';
 import { AppError } from '../errors';
 import { joinPath } from '../file-io';
+import type { BatchFailure } from './batch';
 import type { Engine } from '../format/engine';
 import { throwIfAborted } from '../task';
+import type { ImportSource } from './contents';
 import { MAX_ENTRIES, newFolder } from '../tree/edits';
 import { contentDate, type NewFolder } from '../tree/entry';
-import type { BatchFailure } from './batch';
-import type { ImportSource } from './contents';
 
 export interface ImportPlan {
   /** Ordered so that each parent precedes its children. */

@@ -1,13 +1,13 @@
 import type { Directory, FileSystem } from '../../platform/files';
 import { AppError } from '../errors';
 import { readFileBytes, writeFileBytes } from '../file-io';
+import { DATA_DIRECTORY, HEADER_FILE, INDEX_FILE, isIndexCopy, parseBlobName } from './layout';
 import type { Engine } from '../format/engine';
 import { createHeader, MAX_HEADER_BYTES, parseHeader, unwrapKey } from '../format/header';
 import type { MasterKey } from '../format/master-key';
 import { MAX_INDEX_BYTES, openIndex, sealIndex } from '../format/sealed-index';
 import { EMPTY_INDEX, type Index } from '../tree/entry';
 import { merge } from '../tree/merge';
-import { DATA_DIRECTORY, HEADER_FILE, INDEX_FILE, isIndexCopy, parseBlobName } from './layout';
 
 /** Writes an empty vault. The header is written last, so a directory that has one is complete. */
 export async function createVaultDirectory(

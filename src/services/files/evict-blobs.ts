@@ -1,7 +1,7 @@
+import type { PreviewStorage } from './preview-storage';
 import { isMedia } from '../../lib/tree/category';
 import { isOpenUpload } from '../storage/transfer-queue';
 import type { VaultContext } from '../vault/context';
-import type { PreviewStorage } from './preview-storage';
 
 /**
  * Frees the space of the blobs in `localNames` that are published and not pinned. A name that no

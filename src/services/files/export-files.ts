@@ -1,8 +1,8 @@
 import { writeOrDeleteFile } from '../../lib/file-io';
+import { scopeDirectory } from '../../lib/subdirectory';
 import { countOf } from '../../lib/text';
 import { dateOf, type Entry, type FileEntry } from '../../lib/tree/entry';
 import { outsideName, outsideNames, planExport } from '../../lib/tree/outside';
-import { scopeDirectory } from '../../lib/subdirectory';
 import { decryptFile, verifyFile } from '../../lib/vault/contents';
 import { exportTree } from '../../lib/vault/export-tree';
 import type { Directory } from '../../platform/files';

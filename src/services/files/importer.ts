@@ -1,5 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { EntryCommitter } from './entry-committer';
+import { type ImportResult, reportImport } from './import-report';
+import type { Previews } from './previews';
 import { hasErrorKind, ignoreError } from '../../lib/errors';
 import { generateBlobName } from '../../lib/format/file-key';
 import { raceWithSignal, type TaskOptions } from '../../lib/task';
@@ -12,9 +15,6 @@ import { type ImportPlan, scanSources } from '../../lib/vault/scan-sources';
 import type { PickedDirectory, PickedFile } from '../../platform/pickers';
 import type { SyncScheduler } from '../sync/scheduler';
 import type { VaultContext } from '../vault/context';
-import { EntryCommitter } from './entry-committer';
-import { type ImportResult, reportImport } from './import-report';
-import type { Previews } from './previews';
 
 type PickerResult = PickedFile[] | PickedDirectory | null;
 

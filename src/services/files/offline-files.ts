@@ -1,6 +1,8 @@
 import pMap from 'p-map';
 import { createStore } from 'zustand/vanilla';
 
+import { evictUploadedBlobs } from './evict-blobs';
+import type { PreviewStorage } from './preview-storage';
 import { ignoreError } from '../../lib/errors';
 import { getPartialPath } from '../../lib/file-io';
 import { SingleFlight } from '../../lib/single-flight';
@@ -12,8 +14,6 @@ import { listBlobNames } from '../../lib/vault/vault-directory';
 import { ROOT_ENTRY_ID } from '../storage/entry-flags';
 import type { SyncScheduler } from '../sync/scheduler';
 import type { VaultContext } from '../vault/context';
-import { evictUploadedBlobs } from './evict-blobs';
-import type { PreviewStorage } from './preview-storage';
 
 const RECONCILE_DELAY_MS = 1000;
 const PREVIEW_CONCURRENCY = 4;

@@ -1,13 +1,13 @@
 import mime from 'mime';
 import { v4 as uuid } from 'uuid';
 
+import type { BlobReader, ReadOptions } from './blob-reader';
 import { ignoreError } from '../../lib/errors';
 import { joinPath, writeOrDeleteFile } from '../../lib/file-io';
 import type { FileEntry } from '../../lib/tree/entry';
 import { decryptFile } from '../../lib/vault/contents';
 import { PLAINTEXT_ROOT } from '../paths';
 import type { VaultContext } from '../vault/context';
-import type { BlobReader, ReadOptions } from './blob-reader';
 
 export interface PlaintextFile {
   path: string;
@@ -31,7 +31,7 @@ export class PlaintextFiles {
   async createFile(
     file: FileEntry,
     options: ReadOptions,
-    fileName: string = getNeutralName(file),
+    fileName = getNeutralName(file),
   ): Promise<PlaintextFile> {
     const { platform } = this.context;
     const { fileSystem } = platform;

@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 
+import type { PlaintextFiles } from './plaintext-files';
+import type { PreviewStorage } from './preview-storage';
 import { MIB } from '../../lib/bytes';
 import { ignoreError } from '../../lib/errors';
 import { openPreview, PREVIEW_SIDE, sealPreview } from '../../lib/format/preview';
@@ -7,8 +9,6 @@ import { raceWithSignal, runWithTimeout, throwIfAborted } from '../../lib/task';
 import type { FileEntry, NewFile } from '../../lib/tree/entry';
 import type { PickedFile } from '../../platform/pickers';
 import type { VaultContext } from '../vault/context';
-import type { PlaintextFiles } from './plaintext-files';
-import type { PreviewStorage } from './preview-storage';
 
 const LOAD_CONCURRENCY = 8;
 /** Rendering decodes the full-size image, which can take hundreds of megabytes. */

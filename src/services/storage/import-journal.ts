@@ -1,10 +1,10 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
+import type { BlobStorage } from './blob-storage';
 import { inBatches } from '../../lib/collections';
 import { type Database, MAX_ROWS_PER_STATEMENT, type Transaction } from '../../lib/db/database';
 import { uncommittedBlobs } from '../../lib/db/schema';
 import type { Tree } from '../../lib/tree/tree';
-import type { BlobStorage } from './blob-storage';
 
 /** Records the blob names of an import before they are written, so a kill leaves no orphan blob. */
 export class ImportJournal {

@@ -1,3 +1,6 @@
+import { QueueWorker } from './queue-worker';
+import type { RemoteConnection } from './remote-vault';
+import { isTransientError, markTransferFailed } from './transfer-failure';
 import type { Transfer } from '../../lib/db/schema';
 import { hasErrorKind, ignoreError } from '../../lib/errors';
 import { getPartialPath, runWithHandle } from '../../lib/file-io';
@@ -5,9 +8,6 @@ import type { VaultStore } from '../../lib/providers/vault-store';
 import { raceWithSignal, type TaskOptions, throwIfAborted } from '../../lib/task';
 import { DATA_DIRECTORY, getBlobPath } from '../../lib/vault/layout';
 import type { VaultContext } from '../vault/context';
-import { QueueWorker } from './queue-worker';
-import type { RemoteConnection } from './remote-vault';
-import { isTransientError, markTransferFailed } from './transfer-failure';
 
 const DOWNLOAD_CONCURRENCY = 3;
 

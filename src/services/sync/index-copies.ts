@@ -1,5 +1,6 @@
 import { hex } from '@scure/base';
 
+import { downloadHeader, type RemoteConnection } from './remote-vault';
 import { bytesSource, collectBytes, utf8 } from '../../lib/bytes';
 import { AppError, hasErrorKind } from '../../lib/errors';
 import type { Engine } from '../../lib/format/engine';
@@ -11,7 +12,6 @@ import { contentLines } from '../../lib/tree/merge';
 import { getDamagedCopyName, isHeaderFile, isIndexCopy } from '../../lib/vault/layout';
 import { readHeader } from '../../lib/vault/vault-directory';
 import type { VaultContext } from '../vault/context';
-import { downloadHeader, type RemoteConnection } from './remote-vault';
 
 /** An `index*.enc` file at the provider. */
 export interface IndexCopy {

@@ -1,8 +1,8 @@
+import { capturePublication, hasUnpublishedChanges, recordPublication } from './publication';
+import type { RemoteConnection } from './remote-vault';
 import { bytesSource } from '../../lib/bytes';
 import { INDEX_FILE } from '../../lib/vault/layout';
 import type { VaultContext } from '../vault/context';
-import { capturePublication, hasUnpublishedChanges, recordPublication } from './publication';
-import type { RemoteConnection } from './remote-vault';
 
 /** Publishes the sealed local index as it is. Without the key nothing can be merged or deleted. */
 export async function runLockedPass(

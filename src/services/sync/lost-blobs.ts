@@ -1,10 +1,10 @@
+import type { RemoteConnection } from './remote-vault';
+import { markUploadsStored } from './uploader';
 import type { Transfer } from '../../lib/db/schema';
 import { withoutEntries } from '../../lib/tree/edits';
 import { DATA_DIRECTORY, getBlobPath } from '../../lib/vault/layout';
 import { isOpenUpload } from '../storage/transfer-queue';
 import type { VaultContext } from '../vault/context';
-import type { RemoteConnection } from './remote-vault';
-import { markUploadsStored } from './uploader';
 
 /**
  * Resolves the uploads that can never finish, as left by a power loss or a restored device backup.

@@ -1,11 +1,11 @@
+import type { IndexCopy } from './index-copies';
+import { markUploadsStored } from './uploader';
 import { AppError } from '../../lib/errors';
 import { merge } from '../../lib/tree/merge';
 import type { Repair } from '../../lib/tree/repair';
 import type { Tree } from '../../lib/tree/tree';
 import type { ReportItem } from '../notifications';
 import type { VaultContext } from '../vault/context';
-import type { IndexCopy } from './index-copies';
-import { markUploadsStored } from './uploader';
 
 /** Merges `copies` into the local index, and reports each entry that the merge renamed or moved. */
 export async function mergeIndexCopies(

@@ -1,3 +1,4 @@
+import type { RemoteConnection } from './remote-vault';
 import { groupBy } from '../../lib/collections';
 import { getBlobLength } from '../../lib/format/blob';
 import type { FileRef, RemoteItem } from '../../lib/providers/vault-store';
@@ -5,7 +6,6 @@ import { compareText } from '../../lib/text';
 import { type Index, isFile, type Removal } from '../../lib/tree/entry';
 import { DATA_DIRECTORY, getBlobPath } from '../../lib/vault/layout';
 import type { VaultContext } from '../vault/context';
-import type { RemoteConnection } from './remote-vault';
 
 const SWEEP_INTERVAL_MS = 24 * 60 * 60_000;
 

@@ -1,7 +1,3 @@
-import { type ErrorKind, getErrorKind, ignoreError } from '../../lib/errors';
-import { SingleFlight } from '../../lib/single-flight';
-import type { Unsubscribe } from '../../platform/device';
-import type { VaultContext } from '../vault/context';
 import type { Downloader } from './downloader';
 import { runLockedPass } from './locked-pass';
 import { hasUnpublishedChanges } from './publication';
@@ -9,6 +5,10 @@ import type { RemoteConnection } from './remote-vault';
 import { computeSyncStatus } from './sync-status';
 import { runUnlockedPass } from './unlocked-pass';
 import { Uploader } from './uploader';
+import { type ErrorKind, getErrorKind, ignoreError } from '../../lib/errors';
+import { SingleFlight } from '../../lib/single-flight';
+import type { Unsubscribe } from '../../platform/device';
+import type { VaultContext } from '../vault/context';
 
 /** During a long batch of uploads, the index is published at this interval. */
 const PUBLISH_INTERVAL_MS = 30_000;

@@ -1,8 +1,8 @@
 import type { VaultRef } from '../../lib/db/schema';
 import type { ErrorKind } from '../../lib/errors';
 import type { VaultStorage } from '../storage';
-import { isOpenUpload } from '../storage/transfer-queue';
 import { hasUnpublishedChanges } from './publication';
+import { isOpenUpload } from '../storage/transfer-queue';
 
 /** These resolve without the user's help, so they are shown as `pending`. */
 const WAITING_KINDS: ErrorKind[] = [

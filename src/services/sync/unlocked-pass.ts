@@ -1,10 +1,3 @@
-import { bytesSource } from '../../lib/bytes';
-import { sealIndex } from '../../lib/format/sealed-index';
-import { compareText } from '../../lib/text';
-import { withoutEntries } from '../../lib/tree/edits';
-import type { Index } from '../../lib/tree/entry';
-import { INDEX_FILE } from '../../lib/vault/layout';
-import type { VaultContext } from '../vault/context';
 import {
   computeContentHash,
   type IndexCopy,
@@ -16,6 +9,13 @@ import { mergeIndexCopies } from './merge-copies';
 import { capturePublication, recordPublication } from './publication';
 import { deleteRemovedBlobs } from './remote-cleanup';
 import type { RemoteConnection } from './remote-vault';
+import { bytesSource } from '../../lib/bytes';
+import { sealIndex } from '../../lib/format/sealed-index';
+import { compareText } from '../../lib/text';
+import { withoutEntries } from '../../lib/tree/edits';
+import type { Index } from '../../lib/tree/entry';
+import { INDEX_FILE } from '../../lib/vault/layout';
+import type { VaultContext } from '../vault/context';
 
 /** Merges the remote index copies and publishes the result. docs/sync.md explains each step. */
 export async function runUnlockedPass(

@@ -1,3 +1,6 @@
+import { type QueueTask, QueueWorker } from './queue-worker';
+import type { RemoteConnection } from './remote-vault';
+import { isTransientError, markTransferFailed } from './transfer-failure';
 import { bytesSource } from '../../lib/bytes';
 import type { Transaction } from '../../lib/db/database';
 import type { PreviewUpload, Transfer } from '../../lib/db/schema';
@@ -7,9 +10,6 @@ import { MAX_PREVIEW_BYTES } from '../../lib/format/preview';
 import { getBlobPath } from '../../lib/vault/layout';
 import type { VaultStorage } from '../storage';
 import type { VaultContext } from '../vault/context';
-import { type QueueTask, QueueWorker } from './queue-worker';
-import type { RemoteConnection } from './remote-vault';
-import { isTransientError, markTransferFailed } from './transfer-failure';
 
 /** Advances the uploads of `entryIds` from the `queued` stage to `stored`. */
 export function markUploadsStored(

@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import type { Vault } from '.';
 import { AppError, ignoreError } from '../../lib/errors';
 import { copyFile, writeOrDeleteFile } from '../../lib/file-io';
 import { sealIndex } from '../../lib/format/sealed-index';
@@ -20,7 +21,6 @@ import type { Directory } from '../../platform/files';
 import type { NetworkOptions } from '../connectivity';
 import { createUniqueDirectory } from '../files/export-files';
 import { toReportItems } from '../notifications';
-import type { Vault } from '.';
 import { isDamagedOrMissing } from './check';
 import { runVaultJob } from './run-job';
 

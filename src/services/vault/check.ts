@@ -1,10 +1,10 @@
+import type { Vault } from '.';
 import { hasErrorKind } from '../../lib/errors';
 import { countOf } from '../../lib/text';
 import { type BatchFailure, createFileTasks, runBatch } from '../../lib/vault/batch';
 import { verifyFile } from '../../lib/vault/contents';
 import type { NetworkOptions } from '../connectivity';
 import { toReportItems } from '../notifications';
-import type { Vault } from '.';
 import { runVaultJob } from './run-job';
 
 export function isDamagedOrMissing({ error }: Pick<BatchFailure, 'error'>): boolean {

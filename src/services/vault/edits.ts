@@ -1,9 +1,9 @@
+import type { Vault } from '.';
 import { ignoreError } from '../../lib/errors';
 import { getPreviewBlobName } from '../../lib/format/preview';
 import * as edits from '../../lib/tree/edits';
 import { type Entry, type Index, isFile, type Removal } from '../../lib/tree/entry';
 import type { Tree } from '../../lib/tree/tree';
-import type { Vault } from '.';
 
 // Each edit is one index commit, whatever the number of entries, followed by a background sync.
 

@@ -1,5 +1,9 @@
 import type { VaultRef } from '../../lib/db/schema';
 import type { ServiceContext } from '../context';
+import type { VaultContext } from './context';
+import { LocalIndex } from './local-index';
+import { LockManager } from './lock-manager';
+import { Session } from './session';
 import { BlobReader } from '../files/blob-reader';
 import { Importer } from '../files/importer';
 import { OfflineFiles } from '../files/offline-files';
@@ -11,10 +15,6 @@ import { Downloader } from '../sync/downloader';
 import { RemoteVault } from '../sync/remote-vault';
 import { SyncScheduler } from '../sync/scheduler';
 import { TransferMonitor } from '../sync/transfer-monitor';
-import type { VaultContext } from './context';
-import { LocalIndex } from './local-index';
-import { LockManager } from './lock-manager';
-import { Session } from './session';
 
 /** One vault with all of its services. */
 export interface Vault extends VaultContext {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { VaultContext } from './context';
 import { AppError, ignoreError } from '../../lib/errors';
 import type { MasterKey } from '../../lib/format/master-key';
 import { sleep } from '../../lib/task';
@@ -8,7 +9,6 @@ import { DATA_DIRECTORY } from '../../lib/vault/layout';
 import { listBlobNames, readMasterKey } from '../../lib/vault/vault-directory';
 import type { PlaintextFiles } from '../files/plaintext-files';
 import type { SyncScheduler } from '../sync/scheduler';
-import type { VaultContext } from './context';
 
 /** Drive can omit a new index from listings, so a first open retries after each of these delays. */
 const FIRST_OPEN_RETRY_DELAYS_MS = [1000, 3000];

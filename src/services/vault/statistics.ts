@@ -1,9 +1,9 @@
+import type { Vault } from '.';
 import { totalSize } from '../../lib/collections';
 import type { FileEntry } from '../../lib/tree/entry';
 import { listBlobNames } from '../../lib/vault/vault-directory';
 import { isOpenUpload } from '../storage/transfer-queue';
 import { hasUnpublishedChanges } from '../sync/publication';
-import type { Vault } from '.';
 
 /** What exists only on this device, and so is lost when a cloud vault is removed from it. */
 export function getUnsyncedChanges(vault: Vault): { fileCount: number; hasEdits: boolean } {

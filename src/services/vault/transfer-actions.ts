@@ -1,7 +1,7 @@
+import type { Vault } from '.';
 import type { Transfer } from '../../lib/db/schema';
 import { isOpenUpload } from '../storage/transfer-queue';
 import type { TransferView } from '../sync/transfer-monitor';
-import type { Vault } from '.';
 
 export function canCancelTransfer({ state, uploadStage }: TransferView): boolean {
   return (state === 'queued' || state === 'running') && uploadStage !== 'stored';

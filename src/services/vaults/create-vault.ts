@@ -1,10 +1,10 @@
-import { acceptName } from '../../lib/tree/names';
-import { createVaultDirectory } from '../../lib/vault/vault-directory';
 import type { Services } from '..';
 import type { Vault } from '../vault';
 import { describeLocalVault } from './descriptor';
 import { type CloudFolder, moveVaultToCloud } from './move-to-cloud';
 import { MAX_VAULT_NAME_LENGTH } from './vault-name';
+import { acceptName } from '../../lib/tree/names';
+import { createVaultDirectory } from '../../lib/vault/vault-directory';
 
 interface NewVault {
   name: string;

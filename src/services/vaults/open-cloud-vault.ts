@@ -1,10 +1,10 @@
+import type { Services } from '..';
+import { ignoreError } from '../../lib/errors';
 import { writeFileBytes, writeOrDeleteFile } from '../../lib/file-io';
 import { parseHeader } from '../../lib/format/header';
 import type { FolderListing } from '../../lib/providers/provider';
 import { HEADER_FILE } from '../../lib/vault/layout';
 import { readHeader } from '../../lib/vault/vault-directory';
-import { ignoreError } from '../../lib/errors';
-import type { Services } from '..';
 import { downloadHeader } from '../sync/remote-vault';
 import type { Vault } from '../vault';
 import type { CloudFolder } from './move-to-cloud';

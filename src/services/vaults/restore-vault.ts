@@ -1,3 +1,4 @@
+import type { Services } from '..';
 import { AppError } from '../../lib/errors';
 import { copyFile, writeFileBytes } from '../../lib/file-io';
 import { type BatchOptions, type BatchTask, runBatch } from '../../lib/vault/batch';
@@ -6,7 +7,6 @@ import { listBlobNames, readHeader } from '../../lib/vault/vault-directory';
 import type { Clock } from '../../platform/device';
 import type { Directory } from '../../platform/files';
 import type { PickedDirectory } from '../../platform/pickers';
-import type { Services } from '..';
 import type { Vault } from '../vault';
 import { describeLocalVault } from './descriptor';
 import { deriveVaultName } from './vault-name';

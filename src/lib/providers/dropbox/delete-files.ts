@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
+import type { DropboxApi } from './api';
+import { toAppError } from './errors';
 import { inBatches } from '../../collections';
 import { hasErrorKind } from '../../errors';
 import { sleep } from '../../task';
-import type { DropboxApi } from './api';
-import { toAppError } from './errors';
 
 const MAX_BATCH_SIZE = 1000;
 const INITIAL_POLL_DELAY_MS = 250;
