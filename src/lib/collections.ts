@@ -35,6 +35,13 @@ export function* inBatches<Item>(items: readonly Item[], size: number): Generato
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
+/** Returns a copy of `items` with `item` added if it was absent, or removed if it was present. */
+export function toggleItem<Item>(items: ReadonlySet<Item>, item: Item): Set<Item> {
+  const copy = new Set(items);
+  if (!copy.delete(item)) copy.add(item);
+  return copy;
+}
+
 export function totalSize(items: readonly { size: number | null }[]): number {
   return items.reduce((sum, item) => sum + (item.size ?? 0), 0);
 }

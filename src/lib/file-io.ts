@@ -90,7 +90,7 @@ export function writeFileBytes(
 /** Copies `path` from `source` to the same path in `target`, in constant memory. */
 export function copyFile(
   clock: Pick<Clock, 'yieldIfBusy'>,
-  source: Directory,
+  source: Pick<Directory, 'openFile'>,
   target: Directory,
   path: string,
   { signal, onProgress }: TaskOptions = {},

@@ -6,6 +6,7 @@ import { getOrMake } from '../lib/collections';
 import type { Database, Transaction } from '../lib/db/database';
 import { type ProviderAccount, providerAccounts, vaultRefs } from '../lib/db/schema';
 import { AppError, ignoreError } from '../lib/errors';
+import { PROVIDER_NAMES } from '../lib/labels';
 import { BackendClient } from '../lib/providers/backend-client';
 import type {
   AccountProfile,
@@ -17,6 +18,12 @@ import { isProviderConfigured, signInToProvider } from '../lib/providers/sign-in
 import { deleteOrphanedTokens, TokenManager } from '../lib/providers/token-manager';
 import type { Platform } from '../platform';
 import type { Connectivity } from './connectivity';
+
+export interface CloudFolder {
+  accountId: string;
+  folderId: string;
+  name: string;
+}
 
 interface Connection {
   tokens: TokenManager;
@@ -52,8 +59,13 @@ export class Accounts {
     return this.getConnection(this.getAccount(accountId)).client;
   }
 
-  getRootFolderId(accountId: string): string {
-    return this.providers[this.getAccount(accountId).provider].rootFolderId;
+  getRootFolder(accountId: string): CloudFolder {
+    const { provider } = this.getAccount(accountId);
+    return {
+      accountId,
+      folderId: this.providers[provider].rootFolderId,
+      name: PROVIDER_NAMES[provider],
+    };
   }
 
   /** Returns null if the user cancels. A known account keeps its id, and so its vaults and queue. */

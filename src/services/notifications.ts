@@ -36,6 +36,10 @@ export class Notifications {
     this.store.setState({ toast: { type, text } });
   }
 
+  dismissToast(toast: ToastMessage): void {
+    if (this.store.getState().toast === toast) this.store.setState({ toast: null });
+  }
+
   /** Ignores `cancelled` and `locked`, which are results of the user's own action. */
   showError(error: unknown): void {
     if (!hasErrorKind(error, 'cancelled', 'locked'))

@@ -6,7 +6,7 @@ import type { Services } from '../../src/services';
 import type { ImportResult } from '../../src/services/files/import-report';
 import type { Vault } from '../../src/services/vault';
 import { createVault } from '../../src/services/vaults/create-vault';
-import type { CloudFolder } from '../../src/services/vaults/move-to-cloud';
+import type { CloudFolder } from '../../src/services/accounts';
 import { listCloudFolder, openCloudVault } from '../../src/services/vaults/open-cloud-vault';
 
 export const PASSWORD = 'correct horse battery';
@@ -76,11 +76,7 @@ export async function linkRootFolder(
 ): Promise<CloudFolder> {
   const account = await services.accounts.linkAccount(providerId);
   if (!account) throw new Error(`Linking providerId=${providerId} was cancelled`);
-  return {
-    accountId: account.id,
-    folderId: services.accounts.getRootFolderId(account.id),
-    name: '',
-  };
+  return services.accounts.getRootFolder(account.id);
 }
 
 export async function createCloudVault(

@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import type { ByteSink, Directory, FileSystem } from '../../platform/files';
 import type { PickedFile } from '../../platform/pickers';
 import { runWithHandle, writeAndRenameFile } from '../file-io';
+import { readCaptureTime } from './capture-time';
 import { getBlobPath } from './layout';
 import { decryptBlob, encryptBlob } from '../format/blob';
 import { KEY_BYTES } from '../format/box';
@@ -36,16 +37,17 @@ export function encryptFile(
     await writeAndRenameFile(vaultDirectory, getBlobPath(blobName), (sink) =>
       encryptBlob(engine, key, plaintext, sink, options),
     );
+    const mediaType = detectMediaType(file);
     return {
       id: uuid(),
       parentId,
       kind: 'file',
       name: file.name,
       size: plaintext.size,
-      mime: detectMediaType(file),
+      mime: mediaType,
       blobName,
       fileKey: base64.encode(key),
-      ...contentDate(file.modifiedAt),
+      ...contentDate(file.modifiedAt ?? (await readCaptureTime(plaintext, mediaType))),
     };
   });
 }

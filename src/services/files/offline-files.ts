@@ -44,6 +44,19 @@ export class OfflineFiles {
     });
   }
 
+  /** `siblings` must share a parent. `inherited` means that an ancestor of theirs is pinned. */
+  getPinState(siblings: readonly Entry[]): 'unpinned' | 'pinned' | 'inherited' {
+    const pinnedIds = this.context.flags.getEntryIds('pinned');
+    const [firstEntry] = siblings;
+    if (!firstEntry) return 'unpinned';
+    if (
+      pinnedIds.has(ROOT_ENTRY_ID) ||
+      this.store.getState().statusById.has(firstEntry.parentId ?? ROOT_ENTRY_ID)
+    )
+      return 'inherited';
+    return siblings.every(({ id }) => pinnedIds.has(id)) ? 'pinned' : 'unpinned';
+  }
+
   /** `entryIds` may include `ROOT_ENTRY_ID`. Unpinning a folder also unpins its descendants. */
   async setPinned(entryIds: readonly string[], isPinned: boolean): Promise<void> {
     const { flags, session } = this.context;

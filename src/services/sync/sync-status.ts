@@ -19,12 +19,12 @@ export function computeSyncStatus(
   isRunning: boolean,
   errorKinds: readonly ErrorKind[],
 ): Pick<VaultRef, 'syncState' | 'syncError'> {
-  if (isRunning) return { syncState: 'syncing', syncError: null };
-
   const transfers = storage.transferQueue.listTransfers();
   const failure =
     errorKinds.find((kind) => !WAITING_KINDS.includes(kind)) ??
     transfers.find((transfer) => isOpenUpload(transfer) && transfer.state === 'failed')?.error;
+  // The error stays visible during a retry, so its banner and button do not flicker.
+  if (isRunning) return { syncState: 'syncing', syncError: failure ?? null };
   if (failure)
     return { syncState: failure === 'conflict' ? 'conflict' : 'error', syncError: failure };
 

@@ -28,6 +28,17 @@ export async function retryTransfers(vault: Vault, transferIds: readonly string[
   void vault.sync.syncNow();
 }
 
+/** Leaves the uploads that the user cancelled as they are. */
+export function retryFailedUploads(vault: Vault): Promise<void> {
+  const failedUploads = vault.transferQueue
+    .listUploads('queued')
+    .filter(({ state }) => state === 'failed');
+  return retryTransfers(
+    vault,
+    failedUploads.map(({ id }) => id),
+  );
+}
+
 export function clearFinishedTransfers({ database, transferQueue }: Vault): Promise<void> {
   return database.runTransaction((transaction) =>
     transferQueue.deleteTransfers(

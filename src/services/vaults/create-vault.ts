@@ -1,7 +1,8 @@
 import type { Services } from '..';
 import type { Vault } from '../vault';
 import { describeLocalVault } from './descriptor';
-import { type CloudFolder, moveVaultToCloud } from './move-to-cloud';
+import type { CloudFolder } from '../accounts';
+import { moveVaultToCloud } from './move-to-cloud';
 import { MAX_VAULT_NAME_LENGTH } from './vault-name';
 import { acceptName } from '../../lib/tree/names';
 import { createVaultDirectory } from '../../lib/vault/vault-directory';

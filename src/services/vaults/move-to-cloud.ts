@@ -4,16 +4,11 @@ import { isMedia } from '../../lib/tree/category';
 import { EMPTY_INDEX, type FileEntry } from '../../lib/tree/entry';
 import { outsideName, outsideNames } from '../../lib/tree/outside';
 import { listBlobNames } from '../../lib/vault/vault-directory';
+import type { CloudFolder } from '../accounts';
 import type { Vault } from '../vault';
 import { writeDescriptor } from './descriptor';
 
 const MAX_NAME_ATTEMPTS = 100;
-
-export interface CloudFolder {
-  accountId: string;
-  folderId: string;
-  name: string;
-}
 
 /**
  * Converts a local vault into a cloud vault in a new subfolder of `parentFolder`. One transaction

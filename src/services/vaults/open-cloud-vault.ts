@@ -7,7 +7,7 @@ import { HEADER_FILE } from '../../lib/vault/layout';
 import { readHeader } from '../../lib/vault/vault-directory';
 import { downloadHeader } from '../sync/remote-vault';
 import type { Vault } from '../vault';
-import type { CloudFolder } from './move-to-cloud';
+import type { CloudFolder } from '../accounts';
 import { deriveVaultName } from './vault-name';
 
 export function listCloudFolder(

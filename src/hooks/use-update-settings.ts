@@ -1,0 +1,8 @@
+import type { Settings } from '../lib/db/schema';
+import { useServices } from './use-services';
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const { settings, notifications } = useServices();
+  return (changes) =>
+    void settings.updateSettings(changes).catch((error: unknown) => notifications.showError(error));
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { PasswordField } from '../../components/TextField';
+import { isLongEnough, PASSWORD_TOO_SHORT } from '../../lib/format/header';
+import type { VaultForm } from './form';
+import { describePasswordStrength } from './password-strength';
+
+export function PasswordFields({
+  form: { control, setFocus },
+}: {
+  form: UseFormReturn<VaultForm>;
+}): ReactElement {
+  const [name, password, confirmation] = useWatch({
+    control,
+    name: ['name', 'password', 'confirmation'],
+  });
+  const deferredPassword = useDeferredValue(password);
+  const strengthHint = useMemo(
+    () =>
+      isLongEnough(deferredPassword)
+        ? describePasswordStrength(deferredPassword, name)
+        : PASSWORD_TOO_SHORT,
+    [deferredPassword, name],
+  );
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="password"
+        rules={{ deps: confirmation === '' ? [] : ['confirmation'] }}
+        render={({ field, fieldState }) => (
+          <PasswordField
+            isNew
+            ref={field.ref}
+            label="Password"
+            value={field.value}
+            hint={strengthHint}
+            errorMessage={fieldState.error?.message}
+            returnKeyType="next"
+            onChangeText={field.onChange}
+            onSubmitEditing={() => setFocus('confirmation')}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="confirmation"
+        render={({ field, fieldState }) => (
+          <PasswordField
+            isNew
+            ref={field.ref}
+            label="Confirm password"
+            value={field.value}
+            errorMessage={field.value === '' ? null : fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}
