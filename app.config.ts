@@ -34,6 +34,7 @@ const config: ExpoConfig = {
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
+      'WAKE_LOCK',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [

@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '../src/App';
 import { createBrowserPlatform } from './browser';
+import { App } from '../src/App';
 import { DevPage } from './page/DevPage';
 
 const platform = createBrowserPlatform();

@@ -7,10 +7,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 
 /** Uses `CHROMIUM_PATH` if it is set, and otherwise searches `PATH`. */
 export function getChromiumOptions(): LaunchOptions {
-  const candidates = (process.env.PATH ?? '')
+  const environment: Partial<Record<string, string>> = process.env;
+  const candidates = (environment.PATH ?? '')
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  const executablePath = environment.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return { executablePath };

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import express from 'express';
 
-import { startStandIns } from '../dev/stand-ins/server';
 import { runExpo } from './expo-cli';
+import { startStandIns } from '../dev/stand-ins/server';
 
 // These ports differ from those of `npm run dev`, so both can run at the same time.
 export const WEB_BUILD_PORT = 8181;

@@ -1,5 +1,5 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -8,12 +8,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PAPER_SETTINGS } from './components/Icon';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { PrivacyOverlay } from './components/app/PrivacyOverlay';
 import { ReportDialog } from './components/app/ReportDialog';
 import { ServicesProvider } from './components/app/ServicesProvider';
 import { ToastHost } from './components/app/ToastHost';
-import { PAPER_SETTINGS } from './components/Icon';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
 import { darkTheme, lightTheme } from './theme';

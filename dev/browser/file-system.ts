@@ -57,7 +57,9 @@ export function createHandleFileSystem(
     openFile: async (path) => createBlobReader(await getFile(path)),
     createFile: async (path) => openWriter(await getFileHandle(path, true), false),
     openForAppend: async (path) => openWriter(await getFileHandle(path, true), true),
-    createDirectory: async (path) => void (await getDirectory(path, true)),
+    async createDirectory(path) {
+      await getDirectory(path, true);
+    },
     async moveFile(sourcePath, targetPath) {
       const { parentPath, name } = splitPath(targetPath);
       await ((await getFileHandle(sourcePath)) as MovableFileHandle).move(

@@ -1,12 +1,12 @@
 import pMap from 'p-map';
 
-import { copyFile, splitPath } from '../../src/lib/file-io';
-import type { Directory } from '../../src/platform/files';
-import type { PickedFile, Pickers, Sharing } from '../../src/platform/pickers';
 import { browserClock } from './device';
 import { appStorage, createBlobReader } from './file-system';
 import { processStore, switchStore } from './simulator';
 import { openDirectorySheet } from './system-sheets';
+import { copyFile, splitPath } from '../../src/lib/file-io';
+import type { Directory } from '../../src/platform/files';
+import type { PickedFile, Pickers, Sharing } from '../../src/platform/pickers';
 
 const PICKER_COPIES_PATH = 'cache/picker';
 

@@ -3,11 +3,11 @@ import './page.css';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { sheetStore } from '../browser/system-sheets';
 import { DevicePanel } from './DevicePanel';
 import { DirectorySheet } from './DirectorySheet';
 import { ProviderPanel } from './ProviderPanel';
 import { SignInSheet } from './SignInSheet';
+import { sheetStore } from '../browser/system-sheets';
 
 /** Shows the app at phone size beside the dev panel. A narrow window shows only the app. */
 export function DevPage({ children }: PropsWithChildren): ReactElement {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { test as base, expect } from '@playwright/test';
 
-import { WEB_BUILD_STAND_IN_PORT } from '../../scripts/web-build';
 import { Phone } from './phone';
+import { WEB_BUILD_STAND_IN_PORT } from '../../scripts/web-build';
 
 export const STAND_IN_URL = `http://127.0.0.1:${WEB_BUILD_STAND_IN_PORT}`;
 
@@ -45,6 +45,12 @@ export const test = base.extend({
     });
   },
 });
+
+export async function expectPlayback(phone) {
+  await expect
+    .poll(() => phone.screen.locator('video').evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
+}
 
 export async function expectImageToDisplay(phone, name) {
   const image = phone.screen.getByRole('img', { name, exact: true });

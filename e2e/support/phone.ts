@@ -1,3 +1,5 @@
+import { basename } from 'node:path';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TestFile } from './files';
@@ -131,6 +133,13 @@ export class Phone {
   async addFirstFiles(files: TestFile[] | string[], action?: string): Promise<void> {
     await this.addFiles(files, action);
     await this.tapButtons('OK');
+  }
+
+  /** Copies `path` to the phone's storage in the open directory picker, and picks it. */
+  async pickComputerDirectory(path: string): Promise<void> {
+    await this.chooseFiles([path], () => this.tapButtons('Copy a folder here from this computer'));
+    await expect(this.getHeading(`Phone storage /${basename(path)}`)).toBeVisible();
+    await this.tapButtons('Use this folder');
   }
 
   async submitName(name: string, button: string): Promise<void> {

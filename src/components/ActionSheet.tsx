@@ -12,10 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/use-back-button';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useAppTheme } from '../theme';
 import type { Action } from './Buttons';
-import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { MonoText } from './Typography';
+import { playHaptic } from './haptics';
 
 const ANIMATION = { duration: 180 };
 

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
+import { useServices } from './use-services';
 import { getOrMake, memoize } from '../lib/collections';
 import type { Entry } from '../lib/tree/entry';
 import { sortEntries } from '../lib/tree/sort';
 import type { Tree } from '../lib/tree/tree';
-import { useServices } from './use-services';
 
 /** Shared by all screens, so opening the Viewer does not sort its folder a second time. */
 const getSortCache = memoize<readonly Entry[], Map<string, Entry[]>>(() => new Map());

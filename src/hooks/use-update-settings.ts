@@ -1,5 +1,5 @@
-import type { Settings } from '../lib/db/schema';
 import { useServices } from './use-services';
+import type { Settings } from '../lib/db/schema';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { settings, notifications } = useServices();

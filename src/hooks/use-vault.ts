@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Vault } from '../services/vault';
 import { useServices } from './use-services';
+import type { Vault } from '../services/vault';
 
 /** Keeps returning a vault after it is removed, so its screen can finish its exit transition. */
 export function useVault(vaultId: string): Vault {

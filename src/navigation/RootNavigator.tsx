@@ -7,25 +7,25 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
+import { TabNavigator } from './TabNavigator';
+import { requireUnlockedVault } from './require-unlocked-vault';
+import type { RootParamList } from './routes';
 import { useServices } from '../hooks/use-services';
 import { AboutScreen } from '../screens/AboutScreen';
-import { BrowserScreen } from '../screens/browser/BrowserScreen';
-import { CloudFolderPickerScreen } from '../screens/cloud-folder-picker/CloudFolderPickerScreen';
-import { CreateVaultScreen } from '../screens/create-vault/CreateVaultScreen';
-import { FileDetailsScreen } from '../screens/file-details/FileDetailsScreen';
 import { MovePickerScreen } from '../screens/MovePickerScreen';
 import { MoveToCloudScreen } from '../screens/MoveToCloudScreen';
 import { OpenExistingScreen } from '../screens/OpenExistingScreen';
 import { ReceiveFilesScreen } from '../screens/ReceiveFilesScreen';
 import { ReceiveFolderScreen } from '../screens/ReceiveFolderScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
 import { UnlockScreen } from '../screens/UnlockScreen';
+import { BrowserScreen } from '../screens/browser/BrowserScreen';
+import { CloudFolderPickerScreen } from '../screens/cloud-folder-picker/CloudFolderPickerScreen';
+import { CreateVaultScreen } from '../screens/create-vault/CreateVaultScreen';
+import { FileDetailsScreen } from '../screens/file-details/FileDetailsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { VaultSettingsScreen } from '../screens/vault-settings/VaultSettingsScreen';
 import { ViewerScreen } from '../screens/viewer/ViewerScreen';
 import { toNavigationTheme, useAppTheme } from '../theme';
-import { requireUnlockedVault } from './require-unlocked-vault';
-import type { RootParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 

@@ -1,10 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { playHaptic } from '../components/haptics';
 import { Icon, type IconName } from '../components/Icon';
+import { playHaptic } from '../components/haptics';
 import { ProvidersScreen } from '../screens/ProvidersScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TransfersScreen } from '../screens/transfers/TransfersScreen';
@@ -26,6 +27,9 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <NavigationBar {...props} />}
+      screenLayout={({ route, children }) => (
+        <SelectedTabOnly routeKey={route.key}>{children}</SelectedTabOnly>
+      )}
     >
       <Tab.Screen name="Vaults" component={VaultListScreen} />
       <Tab.Screen name="Transfers" component={TransfersScreen} />
@@ -33,6 +37,18 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
+}
+
+/** Unmounts a tab that is not selected, so it does no work for updates that nobody can see. */
+function SelectedTabOnly({
+  routeKey,
+  children,
+}: {
+  routeKey: string;
+  children: ReactElement;
+}): ReactElement | null {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return isSelected ? children : null;
 }
 
 /** The Material 3 navigation bar. */

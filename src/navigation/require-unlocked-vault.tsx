@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useVault } from '../hooks/use-vault';
 import type { UnlockedParamList, UnlockedScreenProps } from './routes';
+import { useVault } from '../hooks/use-vault';
 
 /** Wraps a screen so that it receives the current tree, and unmounts the moment its vault locks. */
 export function requireUnlockedVault<Name extends keyof UnlockedParamList>(

@@ -6,8 +6,8 @@ import type {
 
 import type { Entry } from '../lib/tree/entry';
 import type { Tree } from '../lib/tree/tree';
-import type { Vault } from '../services/vault';
 import type { CloudFolder } from '../services/accounts';
+import type { Vault } from '../services/vault';
 
 // Params hold ids and never file names, so the navigation state reveals nothing after a lock.
 

@@ -1,4 +1,4 @@
-export interface HttpRequest {
+interface HttpRequest {
   method: string;
   headers: Record<string, string>;
   body?: Uint8Array | string;
@@ -30,7 +30,7 @@ export interface CloudConfig {
   dropbox: ProviderConfig & { contentUrl: string };
 }
 
-export interface AuthorizationRequest {
+interface AuthorizationRequest {
   authorizeUrl: string;
   clientId: string;
   /** The backend's callback route, which redirects to the app. */

@@ -13,7 +13,7 @@ interface HashContext {
 }
 
 /** The subset of `node:crypto` that is used here. react-native-quick-crypto has the same API. */
-export interface CryptoModule {
+interface CryptoModule {
   randomFillSync(bytes: Uint8Array): unknown;
   pbkdf2(
     password: Uint8Array,

@@ -1,7 +1,7 @@
 import { AuthRequest } from 'expo-auth-session';
 
-import { AppError } from '../lib/errors';
 import type { RequestAuthorization } from './cloud';
+import { AppError } from '../lib/errors';
 
 /**
  * `openBrowser` resolves to the URL that the backend redirected to, or null if the user closed it.

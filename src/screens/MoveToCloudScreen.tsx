@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenTitle, ScrollContent, TopBar } from '../components/Screen';
-import { AccountChooser } from '../components/sync/AccountChooser';
 import { SecondaryText } from '../components/Typography';
+import { AccountChooser } from '../components/sync/AccountChooser';
 import { totalSize } from '../lib/collections';
 import { formatSize } from '../lib/labels';
 import { type UnlockedScreenProps, useAppNavigation } from '../navigation/routes';

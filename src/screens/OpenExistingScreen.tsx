@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { CardGroup } from '../components/CardGroup';
 import { LinkRow } from '../components/ListRow';
-import { FloatingStack } from '../components/progress/FloatingStack';
 import { Screen, ScreenTitle, ScrollContent, TopBar } from '../components/Screen';
+import { FloatingStack } from '../components/progress/FloatingStack';
 import { AccountChooser } from '../components/sync/AccountChooser';
 import { useAsyncAction } from '../hooks/use-async-action';
 import { useServices } from '../hooks/use-services';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../components/Buttons';
 import { CardGroup } from '../components/CardGroup';
-import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { LOCATION_ICONS } from '../components/Icon';
 import { LinkRow, ListRow } from '../components/ListRow';
 import { Screen, ScreenTitle, ScrollContent } from '../components/Screen';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { useLinkedAccounts } from '../components/sync/AccountChooser';
 import { useLinkAccount } from '../components/sync/use-link-account';
 import { useOverlay } from '../hooks/use-overlay';

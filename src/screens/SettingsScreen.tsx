@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,12 +28,8 @@ export function SettingsScreen(): ReactElement {
   const services = useServices();
   const { autoLockMinutes, wifiOnly } = useStore(services.settings.store);
   const updateSettings = useUpdateSettings();
-  const isFocused = useIsFocused();
   const { value: usage, reloadValue } = useAsyncValue(
-    useCallback(
-      async () => (isFocused ? measureStorageUsage(services) : undefined),
-      [services, isFocused],
-    ),
+    useCallback(() => measureStorageUsage(services), [services]),
   );
 
   const [clearCache] = useAsyncAction(async () => {

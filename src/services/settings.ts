@@ -24,8 +24,15 @@ export class SettingsService {
     return new SettingsService(database, row);
   }
 
+  /** Applies `changes` immediately, and reverts them if they cannot be saved. */
   async updateSettings(changes: Partial<Settings>): Promise<void> {
-    await this.database.runTransaction(({ orm }) => orm.update(settings).set(changes));
+    const previousSettings = this.store.getState();
     this.store.setState(changes);
+    try {
+      await this.database.runTransaction(({ orm }) => orm.update(settings).set(changes));
+    } catch (error) {
+      this.store.setState(previousSettings);
+      throw error;
+    }
   }
 }

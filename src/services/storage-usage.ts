@@ -21,7 +21,7 @@ export async function measureStorageUsage({ platform, vaults }: Services): Promi
   };
 }
 
-export async function measureDirectories(
+async function measureDirectories(
   { fileSystem, clock }: Platform,
   rootPaths: readonly string[],
 ): Promise<number> {

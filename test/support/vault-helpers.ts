@@ -3,10 +3,10 @@ import type { ProviderId } from '../../src/lib/providers/provider';
 import type { Entry, FileEntry } from '../../src/lib/tree/entry';
 import type { PickedFile } from '../../src/platform/pickers';
 import type { Services } from '../../src/services';
+import type { CloudFolder } from '../../src/services/accounts';
 import type { ImportResult } from '../../src/services/files/import-report';
 import type { Vault } from '../../src/services/vault';
 import { createVault } from '../../src/services/vaults/create-vault';
-import type { CloudFolder } from '../../src/services/accounts';
 import { listCloudFolder, openCloudVault } from '../../src/services/vaults/open-cloud-vault';
 
 export const PASSWORD = 'correct horse battery';

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../Buttons';
-import { BaseDialog } from '../dialogs/BaseDialog';
 import { SecondaryText } from '../Typography';
+import { BaseDialog } from '../dialogs/BaseDialog';
 
 const PAGE_SIZE = 50;
 

@@ -2,9 +2,9 @@ import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
 
 import { useAsyncValue } from '../../hooks/use-async-value';
 import { ServicesContext } from '../../hooks/use-services';
+import { getOrMake } from '../../lib/collections';
 import { getErrorMessage } from '../../lib/errors';
 import type { Platform } from '../../platform';
-import { getOrMake } from '../../lib/collections';
 import { createServices, type Services } from '../../services';
 import { Button } from '../Buttons';
 import { EmptyState } from '../EmptyState';

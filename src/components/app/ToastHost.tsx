@@ -8,8 +8,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/use-services';
 import type { ToastMessage } from '../../services/notifications';
 import { RADIUS, SPACING, useAppTheme } from '../../theme';
-import { playHaptic } from '../haptics';
 import { Icon, type IconName } from '../Icon';
+import { playHaptic } from '../haptics';
 
 /** Clears the tab bar and the floating button. */
 const BOTTOM_OFFSET = 88;

@@ -6,9 +6,9 @@ import { type ErrorKind, getErrorKind, getErrorMessage } from '../../lib/errors'
 import { RADIUS, SPACING, useAppTheme } from '../../theme';
 import { Banner } from '../Banner';
 import { Button } from '../Buttons';
-import { computeFraction, ProgressBar } from '../progress/ProgressBar';
 import { MonoText } from '../Typography';
 import type { FileContent } from './use-file-content';
+import { computeFraction, ProgressBar } from '../progress/ProgressBar';
 
 const STAGE_LABELS = { downloading: 'Downloading', decrypting: 'Decrypting' };
 

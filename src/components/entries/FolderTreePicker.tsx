@@ -14,10 +14,10 @@ import { createFolder } from '../../services/vault/edits';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme';
 import { Banner } from '../Banner';
 import { Button, IconButton } from '../Buttons';
-import { NameDialog } from '../dialogs/NameDialog';
 import { ListRow } from '../ListRow';
 import { Footer, Screen, ScreenTitle, TopBar } from '../Screen';
 import { SecondaryText } from '../Typography';
+import { NameDialog } from '../dialogs/NameDialog';
 
 const MAX_INDENT_LEVEL = 5;
 

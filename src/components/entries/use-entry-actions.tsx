@@ -1,3 +1,5 @@
+import { DeleteDialog } from './DeleteDialog';
+import { EntryThumbnail } from './EntryThumbnail';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import type { Overlay } from '../../hooks/use-overlay';
 import { formatEntrySummary } from '../../lib/labels';
@@ -10,8 +12,6 @@ import { ActionSheet, type SheetAction } from '../ActionSheet';
 import { NameDialog } from '../dialogs/NameDialog';
 import { playHaptic } from '../haptics';
 import { useDownloadAction } from '../sync/use-download-action';
-import { DeleteDialog } from './DeleteDialog';
-import { EntryThumbnail } from './EntryThumbnail';
 
 type Entries = readonly Entry[];
 

@@ -19,7 +19,7 @@ export function useFileContent<T>(
   const { connectivity } = useServices();
   const [allowsCellular, setAllowsCellular] = useState(false);
   const [progress] = useState<FileContent<T>['progress']>(() =>
-    createStore(() => ({ bytesDone: 0, stage: 'decrypting' as ReadStage })),
+    createStore(() => ({ bytesDone: 0, stage: 'decrypting' })),
   );
 
   const content = useAsyncValue(

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme';
 import { JobCards } from './JobCards';
+import { SPACING } from '../../theme';
 
 /** The bottom padding that lets a list scroll clear of a progress card and the floating button. */
 export const FLOATING_STACK_CLEARANCE = 200;

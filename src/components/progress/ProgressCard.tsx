@@ -54,7 +54,7 @@ export function ProgressCard({
           <SecondaryText>Leaving the app pauses this.</SecondaryText>
         </View>
       </View>
-      {children}
+      <View style={styles.button}>{children}</View>
     </View>
   );
 }
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.14)',
   },
+  button: { minWidth: SPACING.md },
   details: { flex: 1, gap: SPACING.xs, marginLeft: SPACING.md, marginRight: SPACING.xs },
 });

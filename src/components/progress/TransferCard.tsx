@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { Vault } from '../../services/vault';
 import { ProgressCard } from './ProgressCard';
+import type { Vault } from '../../services/vault';
 
 /** The combined progress of a vault's transfers. Hidden unless they are running. */
 export function TransferCard({

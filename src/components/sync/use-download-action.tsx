@@ -1,5 +1,5 @@
-import type { Overlay } from '../../hooks/use-overlay';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import type { Overlay } from '../../hooks/use-overlay';
 import { formatSize } from '../../lib/labels';
 import { type Entry, isFile } from '../../lib/tree/entry';
 import type { NetworkOptions } from '../../services/connectivity';

@@ -10,7 +10,7 @@ import { IV_BYTES, KEY_BYTES, openBox, sealBox, TAG_BYTES } from './box';
 import { MasterKey } from './master-key';
 
 export const MAX_HEADER_BYTES = 64 * 1024;
-export const MIN_PASSWORD_LENGTH = 10;
+const MIN_PASSWORD_LENGTH = 10;
 export const PASSWORD_TOO_SHORT = `Minimum ${MIN_PASSWORD_LENGTH} characters.`;
 export const PASSWORDS_DIFFER = 'The two passwords must match.';
 

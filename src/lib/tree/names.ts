@@ -46,20 +46,20 @@ export function mendName({ name, kind }: Named, fit = fitCharacters): string {
   return fit(...splitExtension({ name: clean, kind }));
 }
 
-export const fitCharacters: Fit = (stem, ending) => {
+const fitCharacters: Fit = (stem, ending) => {
   if (stem.length + ending.length <= MAX_NAME_LENGTH) return stem + ending;
   const room = MAX_NAME_LENGTH - countCharacters(ending);
   return Array.from(stem).slice(0, room).join('').trimEnd() + ending;
 };
 
-export function splitExtension({ name, kind }: Named): [stem: string, extension: string] {
+function splitExtension({ name, kind }: Named): [stem: string, extension: string] {
   const dot = name.lastIndexOf('.');
   const hasExtension = kind === 'file' && dot > 0 && name.length - dot <= MAX_EXTENSION_LENGTH;
   return hasExtension ? [name.slice(0, dot), name.slice(dot)] : [name, ''];
 }
 
 /** " (2)", " (3)" and so on. */
-export function numbered(attempt: number): string {
+function numbered(attempt: number): string {
   return ` (${attempt + 1})`;
 }
 

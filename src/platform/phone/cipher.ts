@@ -1,6 +1,6 @@
 import QuickCrypto from 'react-native-quick-crypto';
 
-import { createNativeCipher, type CryptoModule } from '../native-cipher';
+import { createNativeCipher } from '../native-cipher';
 
 function convertToString(bytes: Uint8Array, encoding: 'utf8' | 'base64'): string {
   return QuickCrypto.bufferToString(
@@ -11,8 +11,7 @@ function convertToString(bytes: Uint8Array, encoding: 'utf8' | 'base64'): string
   );
 }
 
-// quick-crypto declares `Buffer` parameters, but converts any ArrayBuffer view.
-export const phoneCipher = createNativeCipher(QuickCrypto as unknown as CryptoModule, {
+export const phoneCipher = createNativeCipher(QuickCrypto, {
   decodeUtf8: (bytes) => convertToString(bytes, 'utf8'),
   encodeBase64: (bytes) => convertToString(bytes, 'base64'),
   // Hermes cannot deallocate a buffer on demand, so its contents are zeroed instead.

@@ -17,7 +17,6 @@ const ORIGINAL_MEDIA_OPTIONS: ImagePicker.ImagePickerOptions = {
   quality: 1,
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
-  videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
   shouldDownloadFromNetwork: true,
 };
 

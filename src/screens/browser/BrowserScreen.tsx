@@ -3,13 +3,18 @@ import { type ReactElement, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
+import { AddButton } from './AddButton';
+import { BrowserTopBar } from './BrowserTopBar';
+import { EntryGrid } from './EntryGrid';
+import { type EntryCollectionProps, EntryList } from './EntryList';
+import { SelectionToolbar } from './SelectionToolbar';
 import { Breadcrumb } from '../../components/Breadcrumb';
 import { Button, IconButton } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
+import { Screen, ScreenTitle, TopBar } from '../../components/Screen';
 import { useEntryActions } from '../../components/entries/use-entry-actions';
 import { FloatingStack } from '../../components/progress/FloatingStack';
 import { TransferCard } from '../../components/progress/TransferCard';
-import { Screen, ScreenTitle, TopBar } from '../../components/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { NetworkBanner, SyncErrorBanner } from '../../components/sync/SyncBanners';
 import { useAsyncAction } from '../../hooks/use-async-action';
@@ -24,11 +29,6 @@ import {
   type UnlockedScreenProps,
   useAppNavigation,
 } from '../../navigation/routes';
-import { AddButton } from './AddButton';
-import { BrowserTopBar } from './BrowserTopBar';
-import { EntryGrid } from './EntryGrid';
-import { type EntryCollectionProps, EntryList } from './EntryList';
-import { SelectionToolbar } from './SelectionToolbar';
 
 const EMPTY_VAULT = (
   <EmptyState

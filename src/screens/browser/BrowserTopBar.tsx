@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/Buttons';
-import { playHaptic } from '../../components/haptics';
 import type { IconName } from '../../components/Icon';
 import { TopBar } from '../../components/Screen';
+import { playHaptic } from '../../components/haptics';
 import { useOverlay } from '../../hooks/use-overlay';
 import { useUpdateSettings } from '../../hooks/use-update-settings';
 import type { SortOrder } from '../../lib/tree/sort';

@@ -2,12 +2,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { collectionStyles, type EntryCollectionProps, VIRTUALIZATION_PROPS } from './EntryList';
+import { GridCell } from './GridCell';
+import { type GridItem, layOutGrid } from './grid-layout';
 import { MonoText } from '../../components/Typography';
 import { formatMonth } from '../../lib/labels';
 import { SPACING } from '../../theme';
-import { collectionStyles, type EntryCollectionProps, VIRTUALIZATION_PROPS } from './EntryList';
-import { type GridItem, layOutGrid } from './grid-layout';
-import { GridCell } from './GridCell';
 
 const GAP = 2;
 const MIN_COLUMN_COUNT = 3;
@@ -83,7 +83,7 @@ export function EntryGrid({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, marginTop: SPACING.sm },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { Icon } from '../../components/Icon';
+import { CheckIcon, LONG_PRESS_MS } from '../../components/ListRow';
 import { type EntryItemProps, StatusIcon } from '../../components/entries/EntryRow';
 import { CATEGORY_TILES } from '../../components/entries/EntryThumbnail';
 import { useEntryStatus } from '../../components/entries/use-entry-status';
-import { Icon } from '../../components/Icon';
-import { CheckIcon, LONG_PRESS_MS } from '../../components/ListRow';
 import { usePreviewUri } from '../../hooks/use-preview-uri';
 import { categoryOf } from '../../lib/tree/category';
 import { RADIUS, SPACING, useAppTheme, useToneColors } from '../../theme';

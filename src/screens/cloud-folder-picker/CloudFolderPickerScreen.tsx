@@ -1,11 +1,12 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FolderListingView } from './FolderListingView';
 import { Breadcrumb } from '../../components/Breadcrumb';
 import { Button } from '../../components/Buttons';
 import { Footer, Screen, ScreenTitle, TopBar } from '../../components/Screen';
-import { useLinkAccount } from '../../components/sync/use-link-account';
 import { SecondaryText } from '../../components/Typography';
+import { useLinkAccount } from '../../components/sync/use-link-account';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAsyncValue } from '../../hooks/use-async-value';
 import { useBackButton } from '../../hooks/use-back-button';
@@ -15,7 +16,6 @@ import { navigateToVault, type ScreenProps, useAppNavigation } from '../../navig
 import type { CloudFolder } from '../../services/accounts';
 import { moveVaultToCloud } from '../../services/vaults/move-to-cloud';
 import { listCloudFolder, openCloudVault } from '../../services/vaults/open-cloud-vault';
-import { FolderListingView } from './FolderListingView';
 
 export function CloudFolderPickerScreen({
   route: { params },

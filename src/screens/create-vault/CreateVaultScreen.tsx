@@ -2,15 +2,18 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { CloudDestination } from './CloudDestination';
+import { PasswordFields } from './PasswordFields';
+import { EMPTY_VAULT_FORM, validateVaultForm } from './form';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Buttons';
 import { CardGroup } from '../../components/CardGroup';
-import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Footer, Screen, ScreenTitle, ScrollContent, TopBar } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useLinkedAccounts } from '../../components/sync/AccountChooser';
 import { TextField } from '../../components/TextField';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { useLinkedAccounts } from '../../components/sync/AccountChooser';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useOverlay } from '../../hooks/use-overlay';
 import { useServices } from '../../hooks/use-services';
@@ -19,9 +22,6 @@ import { LOCATION_LABELS } from '../../lib/labels';
 import { PROVIDER_IDS } from '../../lib/providers/provider';
 import { navigateToVault, type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { createVault } from '../../services/vaults/create-vault';
-import { CloudDestination } from './CloudDestination';
-import { EMPTY_VAULT_FORM, validateVaultForm } from './form';
-import { PasswordFields } from './PasswordFields';
 
 const LOCATION_OPTIONS = (['local', ...PROVIDER_IDS] as const).map((value) => ({
   value,

@@ -1,10 +1,10 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { PasswordField } from '../../components/TextField';
-import { isLongEnough, PASSWORD_TOO_SHORT } from '../../lib/format/header';
 import type { VaultForm } from './form';
 import { describePasswordStrength } from './password-strength';
+import { PasswordField } from '../../components/TextField';
+import { isLongEnough, PASSWORD_TOO_SHORT } from '../../lib/format/header';
 
 export function PasswordFields({
   form: { control, setFocus },

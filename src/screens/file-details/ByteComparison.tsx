@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { CardGroup } from '../../components/CardGroup';
+import { MonoText } from '../../components/Typography';
 import { FileContentStatus } from '../../components/entries/FileContentStatus';
 import { useFileContent } from '../../components/entries/use-file-content';
-import { MonoText } from '../../components/Typography';
 import { inBatches } from '../../lib/collections';
 import type { FileEntry } from '../../lib/tree/entry';
 import { getBlobPath } from '../../lib/vault/layout';

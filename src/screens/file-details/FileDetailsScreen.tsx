@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { ByteComparison } from './ByteComparison';
 import { CardGroup } from '../../components/CardGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/ListRow';
@@ -8,7 +9,6 @@ import { Screen, ScreenTitle, ScrollContent, TopBar } from '../../components/Scr
 import { MIB } from '../../lib/bytes';
 import { formatEntryDate, formatFolderPath, formatSize } from '../../lib/labels';
 import { type UnlockedScreenProps, useAppNavigation } from '../../navigation/routes';
-import { ByteComparison } from './ByteComparison';
 
 /** The comparison authenticates the whole file, so a larger one is read only on request. */
 const MAX_AUTOMATIC_READ_BYTES = 16 * MIB;

@@ -3,10 +3,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '../../components/EmptyState';
-import { EntryRow, useEntryRowHeight } from '../../components/entries/EntryRow';
-import { useEntryActions } from '../../components/entries/use-entry-actions';
 import { ScrollContent } from '../../components/Screen';
 import { MonoText } from '../../components/Typography';
+import { EntryRow, useEntryRowHeight } from '../../components/entries/EntryRow';
+import { useEntryActions } from '../../components/entries/use-entry-actions';
 import { useOverlay } from '../../hooks/use-overlay';
 import { formatFolderPath } from '../../lib/labels';
 import { countOf } from '../../lib/text';

@@ -1,15 +1,15 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { KindChips } from './KindChips';
+import { SearchResults } from './SearchResults';
 import { IconButton } from '../../components/Buttons';
-import { FloatingStack } from '../../components/progress/FloatingStack';
 import { Screen, TopBar } from '../../components/Screen';
 import { PRIVATE_INPUT_PROPS } from '../../components/TextField';
+import { FloatingStack } from '../../components/progress/FloatingStack';
 import type { SearchKind } from '../../lib/tree/search';
 import { type UnlockedScreenProps, useAppNavigation } from '../../navigation/routes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useAppTheme } from '../../theme';
-import { KindChips } from './KindChips';
-import { SearchResults } from './SearchResults';
 
 export function SearchScreen({ vault, tree }: UnlockedScreenProps<'Search'>): ReactElement {
   const navigation = useAppNavigation();

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { explainTransferState, STATE_LABELS } from './transfer-labels';
 import { Button } from '../../components/Buttons';
 import { IconTile } from '../../components/Icon';
-import { computeFraction, ProgressBar } from '../../components/progress/ProgressBar';
 import { ErrorText, MonoText, SecondaryText } from '../../components/Typography';
+import { computeFraction, ProgressBar } from '../../components/progress/ProgressBar';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useTransferRate } from '../../hooks/use-transfer-rate';
 import { formatSize } from '../../lib/labels';
@@ -19,7 +20,6 @@ import {
   retryTransfers,
 } from '../../services/vault/transfer-actions';
 import { SPACING, type Tone } from '../../theme';
-import { explainTransferState, STATE_LABELS } from './transfer-labels';
 
 const STATE_TONES: Partial<Record<TransferView['state'], Tone>> = {
   running: 'accent',

@@ -1,14 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { TransferRow } from './TransferRow';
+import { STATE_LABELS } from './transfer-labels';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
+import { Screen, ScreenTitle } from '../../components/Screen';
 import { FLOATING_STACK_CLEARANCE, FloatingStack } from '../../components/progress/FloatingStack';
 import { TransferCard } from '../../components/progress/TransferCard';
-import { Screen, ScreenTitle } from '../../components/Screen';
 import { NetworkBanner } from '../../components/sync/SyncBanners';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useOverlay } from '../../hooks/use-overlay';
@@ -23,16 +24,8 @@ import {
   isTransferFinished,
   retryTransfers,
 } from '../../services/vault/transfer-actions';
-import { STATE_LABELS } from './transfer-labels';
-import { TransferRow } from './TransferRow';
 
 export function TransfersScreen(): ReactElement {
-  // A tab stays mounted, so the list is unmounted to skip progress updates that nobody can see.
-  const isFocused = useIsFocused();
-  return <Screen isTab>{isFocused && <TransferList />}</Screen>;
-}
-
-function TransferList(): ReactElement {
   const { vaults } = useStore(useServices().vaults.store);
   const snapshots = useStoreStates(
     useMemo(() => vaults.map(({ transferMonitor }) => transferMonitor.store), [vaults]),
@@ -86,7 +79,7 @@ function TransferList(): ReactElement {
   }
 
   return (
-    <>
+    <Screen isTab>
       <ScreenTitle isTab title="Transfers">
         {items.length > 0 && (
           <IconButton label="More options" icon="dots-vertical" onPress={showActions} />
@@ -113,7 +106,7 @@ function TransferList(): ReactElement {
         ))}
       </FloatingStack>
       {overlayElement}
-    </>
+    </Screen>
   );
 }
 

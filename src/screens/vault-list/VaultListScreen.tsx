@@ -2,11 +2,12 @@ import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { VaultRow } from './VaultRow';
 import { ActionSheet } from '../../components/ActionSheet';
 import { type Action, Button, FloatingButton } from '../../components/Buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { FLOATING_STACK_CLEARANCE, FloatingStack } from '../../components/progress/FloatingStack';
 import { Screen, ScreenTitle, ScrollContent } from '../../components/Screen';
+import { FLOATING_STACK_CLEARANCE, FloatingStack } from '../../components/progress/FloatingStack';
 import { NetworkBanner } from '../../components/sync/SyncBanners';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -14,7 +15,6 @@ import { useOverlay } from '../../hooks/use-overlay';
 import { useServices } from '../../hooks/use-services';
 import { useStoreStates } from '../../hooks/use-store-states';
 import { useAppNavigation } from '../../navigation/routes';
-import { VaultRow } from './VaultRow';
 
 export function VaultListScreen(): ReactElement {
   const navigation = useAppNavigation();

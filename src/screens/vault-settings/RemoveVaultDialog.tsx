@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { TextField } from '../../components/TextField';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { useServices } from '../../hooks/use-services';
 import { totalSize } from '../../lib/collections';
 import { formatLastBackup, formatSize, PROVIDER_NAMES } from '../../lib/labels';

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { RemoveVaultDialog } from './RemoveVaultDialog';
+import { VaultTools } from './VaultTools';
 import { CardGroup } from '../../components/CardGroup';
-import { NameDialog } from '../../components/dialogs/NameDialog';
 import { LinkRow, ListRow } from '../../components/ListRow';
-import { FloatingStack } from '../../components/progress/FloatingStack';
 import { PropertyRow } from '../../components/PropertyRow';
 import { Screen, ScreenTitle, ScrollContent, TopBar } from '../../components/Screen';
+import { NameDialog } from '../../components/dialogs/NameDialog';
+import { FloatingStack } from '../../components/progress/FloatingStack';
 import { SyncErrorBanner } from '../../components/sync/SyncBanners';
 import { useOverlay } from '../../hooks/use-overlay';
 import { useVault } from '../../hooks/use-vault';
@@ -15,8 +17,6 @@ import { formatSize, LOCATION_LABELS } from '../../lib/labels';
 import { countOf } from '../../lib/text';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { MAX_VAULT_NAME_LENGTH, renameVault } from '../../services/vaults/vault-name';
-import { RemoveVaultDialog } from './RemoveVaultDialog';
-import { VaultTools } from './VaultTools';
 
 export function VaultSettingsScreen({ route }: ScreenProps<'VaultSettings'>): ReactElement {
   const { vaultId } = route.params;

@@ -1,10 +1,10 @@
 import { type ReactElement, useCallback } from 'react';
 import { useStore } from 'zustand';
 
+import type { FileProps } from './use-plaintext-uri';
 import { Banner } from '../../components/Banner';
 import { useAsyncValue } from '../../hooks/use-async-value';
 import { getKindMessage } from '../../lib/errors';
-import type { FileProps } from './use-plaintext-uri';
 
 /** Says in advance that `file` cannot be read, if it is known to be damaged or is unreachable. */
 export function AvailabilityBanner({

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SwipeDirection } from 'react-native-zoom-toolkit';
 
-import { FileContentStatus } from '../../components/entries/FileContentStatus';
-import { categoryOf } from '../../lib/tree/category';
 import { MediaPlayer } from './MediaPlayer';
 import { StatusLayer } from './StatusLayer';
-import { type FileProps, usePlaintextUri } from './use-plaintext-uri';
 import { ContentBetweenBars } from './ViewerBars';
+import { type FileProps, usePlaintextUri } from './use-plaintext-uri';
+import { FileContentStatus } from '../../components/entries/FileContentStatus';
+import { categoryOf } from '../../lib/tree/category';
 
 /** A swipe that starts this close to the bottom belongs to the player's seek bar. */
 const PLAYER_CONTROLS_HEIGHT = 110;

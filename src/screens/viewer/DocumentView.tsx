@@ -1,16 +1,16 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 
-import { type Action, Button } from '../../components/Buttons';
-import { EmptyState } from '../../components/EmptyState';
-import { CATEGORY_TILES } from '../../components/entries/EntryThumbnail';
-import { FileContentStatus } from '../../components/entries/FileContentStatus';
-import { ScrollContent } from '../../components/Screen';
-import { type Category, categoryOf } from '../../lib/tree/category';
 import { AvailabilityBanner } from './AvailabilityBanner';
 import { MediaPlayer } from './MediaPlayer';
 import { StatusLayer, UnsupportedFormatNotice } from './StatusLayer';
 import { TextPreview } from './TextPreview';
 import { type FileProps, usePlaintextUri } from './use-plaintext-uri';
+import { type Action, Button } from '../../components/Buttons';
+import { EmptyState } from '../../components/EmptyState';
+import { ScrollContent } from '../../components/Screen';
+import { CATEGORY_TILES } from '../../components/entries/EntryThumbnail';
+import { FileContentStatus } from '../../components/entries/FileContentStatus';
+import { type Category, categoryOf } from '../../lib/tree/category';
 
 const PREVIEW_COMPONENTS: Partial<Record<Category, ComponentType<FileProps>>> = {
   text: TextPreview,

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import useLatestCallback from 'use-latest-callback';
 
-import { usePreviewUri } from '../../hooks/use-preview-uri';
-import type { FileEntry } from '../../lib/tree/entry';
-import type { Vault } from '../../services/vault';
 import { CurrentMedia, type LoadedImage } from './CurrentMedia';
 import { UnsupportedFormatNotice } from './StatusLayer';
 import type { FileProps } from './use-plaintext-uri';
+import { usePreviewUri } from '../../hooks/use-preview-uri';
+import type { FileEntry } from '../../lib/tree/entry';
+import type { Vault } from '../../services/vault';
 
 interface Size {
   width: number;

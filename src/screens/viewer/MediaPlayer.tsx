@@ -3,8 +3,8 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppNavigation } from '../../navigation/routes';
 import { UnsupportedFormatNotice } from './StatusLayer';
+import { useAppNavigation } from '../../navigation/routes';
 
 /** Plays a video or audio file. Only one is mounted at a time, because each holds a decoder. */
 export function MediaPlayer({ uri }: { uri: string }): ReactElement {

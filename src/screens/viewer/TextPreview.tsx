@@ -2,13 +2,13 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { FileContentStatus } from '../../components/entries/FileContentStatus';
-import { useFileContent } from '../../components/entries/use-file-content';
-import { SecondaryText } from '../../components/Typography';
-import { formatSize } from '../../lib/labels';
-import { MONO_FONT, SPACING } from '../../theme';
 import { StatusLayer } from './StatusLayer';
 import type { FileProps } from './use-plaintext-uri';
+import { SecondaryText } from '../../components/Typography';
+import { FileContentStatus } from '../../components/entries/FileContentStatus';
+import { useFileContent } from '../../components/entries/use-file-content';
+import { formatSize } from '../../lib/labels';
+import { MONO_FONT, SPACING } from '../../theme';
 
 const MAX_PREVIEW_BYTES = 1_000_000;
 

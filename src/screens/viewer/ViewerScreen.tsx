@@ -4,6 +4,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import { DocumentView } from './DocumentView';
+import { MediaPager } from './MediaPager';
+import { ContentBetweenBars, VIEWER_BACKGROUND, ViewerToolbar, ViewerTopBar } from './ViewerBars';
 import { IconButton } from '../../components/Buttons';
 import { useEntryActions } from '../../components/entries/use-entry-actions';
 import { FloatingStack } from '../../components/progress/FloatingStack';
@@ -15,9 +18,6 @@ import { categoryOf, isMedia } from '../../lib/tree/category';
 import { isFile } from '../../lib/tree/entry';
 import { type UnlockedScreenProps, useAppNavigation } from '../../navigation/routes';
 import { darkTheme } from '../../theme';
-import { DocumentView } from './DocumentView';
-import { MediaPager } from './MediaPager';
-import { ContentBetweenBars, VIEWER_BACKGROUND, ViewerToolbar, ViewerTopBar } from './ViewerBars';
 
 export function ViewerScreen({ vault, tree, params }: UnlockedScreenProps<'Viewer'>): ReactElement {
   const navigation = useAppNavigation();

@@ -1,14 +1,14 @@
 import type { Services } from '..';
+import { deriveVaultName } from './vault-name';
 import { ignoreError } from '../../lib/errors';
 import { writeFileBytes, writeOrDeleteFile } from '../../lib/file-io';
 import { parseHeader } from '../../lib/format/header';
 import type { FolderListing } from '../../lib/providers/provider';
 import { HEADER_FILE } from '../../lib/vault/layout';
 import { readHeader } from '../../lib/vault/vault-directory';
+import type { CloudFolder } from '../accounts';
 import { downloadHeader } from '../sync/remote-vault';
 import type { Vault } from '../vault';
-import type { CloudFolder } from '../accounts';
-import { deriveVaultName } from './vault-name';
 
 export function listCloudFolder(
   { accounts, connectivity }: Services,

@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = [
+  '.*react-native.*',
+  '.*expo.*',
+  '@react-navigation',
+  '@gorhom',
+  '@scure',
+  'mime',
+  'p-limit',
+  'p-map',
+  'pretty-bytes',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['android', 'ios'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+      '/node_modules/react-native-reanimated/plugin/',
+    ],
+  })),
+};
