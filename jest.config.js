@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
-  '.*react-native.*',
-  '.*expo.*',
+  '@?react-native.*',
+  '@?expo.*',
+  'jest-expo',
   '@react-navigation',
   '@gorhom',
   '@scure',
@@ -22,7 +23,8 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
-      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/(babel-|codegen)',
     ],
   })),
 };

@@ -13,7 +13,7 @@ import { addEntries } from '../src/lib/tree/edits';
 import type { NewEntry } from '../src/lib/tree/entry';
 import { repair } from '../src/lib/tree/repair';
 import { Tree } from '../src/lib/tree/tree';
-import { getDamagedCopyName, INDEX_FILE } from '../src/lib/vault/layout';
+import { DATA_DIRECTORY, getDamagedCopyName, INDEX_FILE } from '../src/lib/vault/layout';
 import {
   mergeIndexFiles,
   readHeader,
@@ -42,6 +42,11 @@ export async function openVault(vaultPath: string): Promise<DiskVault> {
     reportError(new Error('This copy of the file list is damaged. The others were used.'), name);
   }
   return { vaultPath, directory, key, tree };
+}
+
+/** Estimates the number of files in the vault without its password. */
+export async function countBlobs(vaultPath: string): Promise<number> {
+  return (await createNodeFileSystem(vaultPath).listEntries(DATA_DIRECTORY)).length;
 }
 
 /** Rereads the index under the lock file before adding `entries`, so concurrent runs lose nothing. */

@@ -2,19 +2,18 @@ import { existsSync, realpathSync, utimesSync } from 'node:fs';
 import { dirname, resolve, sep } from 'node:path';
 
 import { AppError } from '../../src/lib/errors';
-import { getPartialPath, joinPath, splitPath, writeOrDeleteFile } from '../../src/lib/file-io';
 import { countOf } from '../../src/lib/text';
 import { dateOf } from '../../src/lib/tree/entry';
 import { planExport } from '../../src/lib/tree/outside';
-import { decryptFile } from '../../src/lib/vault/contents';
 import { exportTree } from '../../src/lib/vault/export-tree';
-import { openVault } from '../disk-vault';
-import { nodeEngine } from '../node/engine';
+import { countBlobs, openVault } from '../disk-vault';
 import { createNodeFileSystem } from '../node/file-system';
-import { reportFailures, runWithProgressBar } from '../terminal';
+import { reportFailures } from '../terminal';
+import { WorkerPool } from '../workers/worker-pool';
 
 export async function extractVault(vaultPath: string, outputPath: string): Promise<void> {
-  const { directory, tree } = await openVault(vaultPath);
+  const pool = new WorkerPool(await countBlobs(vaultPath));
+  const { tree } = await openVault(vaultPath);
   assertOutsideVault(vaultPath, outputPath);
   const outputDirectory = createNodeFileSystem(outputPath);
   await outputDirectory.createDirectory('');
@@ -26,25 +25,10 @@ export async function extractVault(vaultPath: string, outputPath: string): Promi
     nameRules,
   );
 
-  const { exportedCount, failures } = await runWithProgressBar((batchOptions) =>
-    exportTree(pathsByEntry, outputDirectory, batchOptions, async (file, options, path) => {
-      // The file gets its final name only after every tag has been verified.
-      const partialPath = joinPath(
-        splitPath(path).parentPath,
-        getPartialPath(`.tuckaway-${process.pid}-${file.blobName}`),
-      );
-      const modifiedAt = Date.parse(dateOf(file));
-      await writeOrDeleteFile(
-        outputDirectory,
-        partialPath,
-        (sink) => decryptFile(nodeEngine, directory, file, sink, options),
-        modifiedAt,
-      );
-      await outputDirectory.moveFile(partialPath, path).catch(async (error: unknown) => {
-        await outputDirectory.deletePath(partialPath);
-        throw error;
-      });
-    }),
+  const { exportedCount, failures } = await pool.runBatch((batchOptions) =>
+    exportTree(pathsByEntry, outputDirectory, batchOptions, (file, options, path) =>
+      pool.runOperation({ type: 'extract', vaultPath, file, outputPath, path }, options),
+    ),
   );
 
   // Directory times are set last, because writing into a directory updates its mtime.

@@ -1,18 +1,13 @@
 import fs from 'node:fs';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
 
 import { AppError, catchNotFound } from '../../src/lib/errors';
 import type { FileReader, FileStats, FileSystem, FileWriter } from '../../src/platform/files';
-
-/** Smaller writes finish faster synchronously. Larger ones use the thread pool to overlap the cipher. */
-const MIN_ASYNC_WRITE_BYTES = 256 * 1024;
+import { BatchingWriter } from './file-writer';
 
 const FILE_MODE = 0o600;
 const DIRECTORY_MODE = 0o700;
-
-const writeAsync = promisify(fs.write);
 
 export function createNodeFileSystem(rootPath: string): FileSystem {
   const resolvePath = (path: string): string => resolve(rootPath, path);
@@ -31,17 +26,10 @@ export function createNodeFileSystem(rootPath: string): FileSystem {
     openFile: (path) => translateErrors(() => createReader(fs.openSync(resolvePath(path), 'r'))),
     createFile: (path, modifiedAt) =>
       translateErrors(() =>
-        createWriter(fs.openSync(resolvePath(path), 'w', FILE_MODE), 0, modifiedAt),
+        createWriter(fs.openSync(resolvePath(path), 'w', FILE_MODE), modifiedAt),
       ),
     openForAppend: (path) =>
-      translateErrors(() => {
-        const fd = fs.openSync(
-          resolvePath(path),
-          fs.constants.O_WRONLY | fs.constants.O_CREAT,
-          FILE_MODE,
-        );
-        return createWriter(fd, fs.fstatSync(fd).size);
-      }),
+      translateErrors(() => createWriter(fs.openSync(resolvePath(path), 'a', FILE_MODE))),
     createDirectory: (path) =>
       translateErrors(
         () => void fs.mkdirSync(resolvePath(path), { recursive: true, mode: DIRECTORY_MODE }),
@@ -110,21 +98,10 @@ function createReader(fd: number): FileReader {
   };
 }
 
-function createWriter(fd: number, startOffset: number, modifiedAt?: number): FileWriter {
-  let endOffset = startOffset;
+function createWriter(fd: number, modifiedAt?: number): FileWriter {
+  const writer = new BatchingWriter(fd);
   return {
-    write: (bytes) =>
-      translateErrors(async () => {
-        const offset = endOffset;
-        endOffset += bytes.length;
-        let written = 0;
-        if (bytes.length >= MIN_ASYNC_WRITE_BYTES) {
-          written = (await writeAsync(fd, bytes, 0, bytes.length, offset)).bytesWritten;
-        }
-        while (written < bytes.length) {
-          written += fs.writeSync(fd, bytes, written, bytes.length - written, offset + written);
-        }
-      }),
+    write: (bytes) => translateErrors(() => writer.writeBytes(bytes)),
     close: () =>
       translateErrors(() => {
         if (modifiedAt !== undefined)

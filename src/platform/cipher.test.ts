@@ -47,6 +47,16 @@ describe.each([
     expect(await openBox(cipher, createKey(), box)).toEqual(utf8('abc'));
   });
 
+  it('never repeats a random value', () => {
+    const values = Array.from({ length: 1000 }, (_, index) =>
+      cipher
+        .getRandomBytes(12 + (index % 21))
+        .subarray(-12)
+        .join(),
+    );
+    expect(new Set(values).size).toBe(1000);
+  });
+
   it('never returns a Buffer', async () => {
     const encryptor = cipher.createEncryptor(createKey(), cipher.getRandomBytes(12));
     const outputs = [

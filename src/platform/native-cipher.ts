@@ -1,6 +1,7 @@
 import type { Cipher } from './cipher';
 
 const TAG_BYTES = 16;
+const RANDOM_POOL_BYTES = 4096;
 
 interface GcmContext {
   setAAD(bytes: Uint8Array): unknown;
@@ -42,6 +43,24 @@ function toUint8Array(buffer: Uint8Array): Uint8Array {
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 }
 
+/** Each file needs three short random values, so one native call fills a pool for many files. */
+function createRandomSource(crypto: CryptoModule): Cipher['getRandomBytes'] {
+  let pool = new Uint8Array(0);
+  let offset = 0;
+  return (length) => {
+    if (offset + length > pool.length) {
+      pool = new Uint8Array(Math.max(length, RANDOM_POOL_BYTES));
+      crypto.randomFillSync(pool);
+      offset = 0;
+    }
+    const bytes = pool.slice(offset, offset + length);
+    // The bytes may become a key, so the caller must hold the only copy.
+    pool.fill(0, offset, offset + length);
+    offset += length;
+    return bytes;
+  };
+}
+
 export function createNativeCipher(
   crypto: CryptoModule,
   buffers: Pick<Cipher, 'decodeUtf8' | 'encodeBase64' | 'releaseBuffer'>,
@@ -49,11 +68,7 @@ export function createNativeCipher(
   return {
     ...buffers,
 
-    getRandomBytes(length) {
-      const bytes = new Uint8Array(length);
-      crypto.randomFillSync(bytes);
-      return bytes;
-    },
+    getRandomBytes: createRandomSource(crypto),
 
     deriveKey: (password, salt, iterations) =>
       new Promise((resolve, reject) => {

@@ -91,7 +91,12 @@ function HighlightedName({ name, query }: { name: string; query: string }): Reac
   return (
     <>
       {prefix}
-      <Text style={[styles.match, { backgroundColor: colors.primaryContainer }]}>{match}</Text>
+      <Text
+        testID="search-match"
+        style={[styles.match, { backgroundColor: colors.primaryContainer }]}
+      >
+        {match}
+      </Text>
       {suffix}
     </>
   );

@@ -19,19 +19,20 @@ export interface BatchProgress {
 export interface BatchOptions {
   signal: AbortSignal;
   onProgress: (progress: BatchProgress) => void;
+  concurrency?: number;
 }
 
 export interface BatchTask {
   /** Identifies the file in a `BatchFailure`. */
   name: string;
   size: number | null;
-  processFile: (options: TaskOptions) => Promise<void>;
+  processFile: (options: TaskOptions) => Promise<unknown>;
 }
 
 /** Creates one task for each file in `pathsByEntry`. Folders are skipped. */
 export function createFileTasks(
   pathsByEntry: ReadonlyMap<Entry, string>,
-  processFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<void>,
+  processFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<unknown>,
 ): BatchTask[] {
   const tasks: BatchTask[] = [];
   for (const [entry, path] of pathsByEntry) {
@@ -46,7 +47,7 @@ export function createFileTasks(
 }
 
 /** High enough to keep the cipher busy while other files wait for disk or network I/O. */
-const FILE_CONCURRENCY = 3;
+const DEFAULT_CONCURRENCY = 3;
 
 /**
  * Runs all `tasks` and returns their failures; one failure does not stop the others. If `signal`
@@ -54,7 +55,7 @@ const FILE_CONCURRENCY = 3;
  */
 export async function runBatch(
   tasks: readonly BatchTask[],
-  { signal, onProgress }: BatchOptions,
+  { signal, onProgress, concurrency = DEFAULT_CONCURRENCY }: BatchOptions,
 ): Promise<BatchFailure[]> {
   const progress = {
     filesDone: 0,
@@ -83,7 +84,7 @@ export async function runBatch(
   };
 
   onProgress({ ...progress });
-  await pMap(tasks, runTask, { concurrency: FILE_CONCURRENCY });
+  await pMap(tasks, runTask, { concurrency });
   throwIfAborted(signal);
   return failures;
 }

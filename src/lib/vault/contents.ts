@@ -16,6 +16,8 @@ import { contentDate, type NewFile } from '../tree/entry';
 
 const DEFAULT_MEDIA_TYPE = 'application/octet-stream';
 
+type SourceFile = Pick<PickedFile, 'name' | 'mime' | 'modifiedAt' | 'openFile'>;
+
 export interface ImportSource {
   file: PickedFile;
   /** Identifies the file in error messages. */
@@ -28,7 +30,7 @@ export interface ImportSource {
 export function encryptFile(
   engine: Engine,
   vaultDirectory: FileSystem,
-  { file, parentId }: ImportSource,
+  { file, parentId }: { file: SourceFile; parentId: string | null },
   blobName: string,
   options?: TaskOptions,
 ): Promise<NewFile> {
@@ -75,7 +77,7 @@ export function verifyFile(
   return decryptFile(engine, vaultDirectory, file, { write: () => Promise.resolve() }, options);
 }
 
-function detectMediaType(file: PickedFile): string {
+function detectMediaType(file: SourceFile): string {
   const reportedType = file.mime?.split(';')[0]?.trim().toLowerCase();
   if (reportedType && reportedType !== DEFAULT_MEDIA_TYPE && !reportedType.includes('*'))
     return reportedType;

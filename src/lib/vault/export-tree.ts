@@ -13,7 +13,7 @@ export async function exportTree(
   pathsByEntry: ReadonlyMap<Entry, string>,
   outputDirectory: Directory,
   options: BatchOptions,
-  writeFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<void>,
+  writeFile: (file: FileEntry, options: TaskOptions, path: string) => Promise<unknown>,
 ): Promise<ExportResult> {
   const directoryFailures: BatchFailure[] = [];
   for (const [{ kind }, path] of pathsByEntry) {

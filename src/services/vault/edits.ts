@@ -1,9 +1,9 @@
 import type { Vault } from '.';
 import { ignoreError } from '../../lib/errors';
-import { getPreviewBlobName } from '../../lib/format/preview';
 import * as edits from '../../lib/tree/edits';
-import { type Entry, type Index, isFile, type Removal } from '../../lib/tree/entry';
+import type { Index, Removal } from '../../lib/tree/entry';
 import type { Tree } from '../../lib/tree/tree';
+import { listRemovals } from '../../lib/vault/removals';
 
 // Each edit is one index commit, whatever the number of entries, followed by a background sync.
 
@@ -32,23 +32,13 @@ export function moveEntries(
 
 /** Deletes `entryIds` with their descendants. Local blobs are deleted only after the commit. */
 export async function deleteEntries(vault: Vault, entryIds: readonly string[]): Promise<void> {
-  const removals: Removal[] = [];
+  let removals: Removal[] = [];
   await commitEdit(vault, async (tree) => {
-    for (const entry of tree.withDescendants(entryIds)) {
-      await vault.platform.clock.yieldIfBusy();
-      removals.push({ id: entry.id, blobNames: await getBlobNames(vault, entry) });
-    }
+    removals = await listRemovals(vault.platform, tree, entryIds);
     return edits.removeEntries(tree, removals);
   });
   // If this fails or the app is killed, the next unlock deletes the remaining blobs.
   vault.blobs.deleteBlobs(removals.flatMap(({ blobNames }) => blobNames)).catch(ignoreError);
-}
-
-async function getBlobNames({ platform }: Vault, entry: Entry): Promise<string[]> {
-  if (!isFile(entry)) return [];
-  // A file with a malformed key has no preview name, and must still be deletable.
-  const previewBlobName = await getPreviewBlobName(platform.cipher, entry).catch(ignoreError);
-  return previewBlobName ? [entry.blobName, previewBlobName] : [entry.blobName];
 }
 
 async function commitEdit(
