@@ -2,9 +2,9 @@ import fs from 'node:fs';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { BatchingWriter } from './file-writer';
 import { AppError, catchNotFound } from '../../src/lib/errors';
 import type { FileReader, FileStats, FileSystem, FileWriter } from '../../src/platform/files';
-import { BatchingWriter } from './file-writer';
 
 const FILE_MODE = 0o600;
 const DIRECTORY_MODE = 0o700;

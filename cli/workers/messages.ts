@@ -1,5 +1,5 @@
-import type { NewFile } from '../../src/lib/tree/entry';
 import type { FileOperation } from './file-operations';
+import type { NewFile } from '../../src/lib/tree/entry';
 
 export type WorkerRequest =
   { type: 'run'; id: number; operation: FileOperation } | { type: 'abort' };

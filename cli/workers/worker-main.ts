@@ -1,8 +1,8 @@
 import { parentPort } from 'node:worker_threads';
 
-import { MIB } from '../../src/lib/bytes';
 import { runFileOperation } from './file-operations';
 import type { WorkerRequest, WorkerResponse } from './messages';
+import { MIB } from '../../src/lib/bytes';
 
 const PROGRESS_STEP_BYTES = 16 * MIB;
 

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 
+import { yieldToEventLoop } from './event-loop';
 import { concatBytes } from '../../src/lib/bytes';
 import type { Cipher } from '../../src/platform/cipher';
 
@@ -25,14 +26,12 @@ function createBufferedGcm(
       parts.push(bytes.slice());
       return new Uint8Array(0);
     },
-    runCipher: async (...trailingParts) =>
-      new Uint8Array(
-        await subtle[operation](
-          algorithm,
-          await importedKey,
-          concatBytes([...parts, ...trailingParts]) as Bytes,
-        ),
-      ),
+    async runCipher(...trailingParts) {
+      const message = concatBytes([...parts, ...trailingParts]) as Bytes;
+      // WebCrypto copies the message synchronously, so that gets a task of its own.
+      await yieldToEventLoop();
+      return new Uint8Array(await subtle[operation](algorithm, await importedKey, message));
+    },
   };
 }
 

@@ -10,6 +10,7 @@ import type {
 import { sendFetchRequest } from '../../src/platform/fetch-http';
 import { createSystemClock } from '../../src/platform/system-clock';
 import { getBackendUrl, getStandInUrl } from '../stand-in-config';
+import { yieldToEventLoop } from './event-loop';
 import { leaveApp, processStore, returnToApp, switchStore } from './simulator';
 
 /** Holds only the tokens of the stand-in providers. */
@@ -36,10 +37,15 @@ export const browserNetwork: Network = {
 export const sendBrowserRequest: SendHttpRequest = async (url, request) => {
   if (getNetworkType() === 'none') throw new TypeError('Network request failed');
   const selectedBackendUrl = getBackendUrl(getStandInUrl(), switchStore.getState().backendMode);
-  return sendFetchRequest(
-    url.replace(getBackendUrl(getStandInUrl(), 'real'), selectedBackendUrl),
-    request,
-  );
+  // Chromium blocks the main thread while it copies a byte array body, but not for a Blob.
+  const body =
+    request.body instanceof Uint8Array
+      ? new Blob([request.body as Uint8Array<ArrayBuffer>])
+      : request.body;
+  return sendFetchRequest(url.replace(getBackendUrl(getStandInUrl(), 'real'), selectedBackendUrl), {
+    ...request,
+    body,
+  });
 };
 
 export const browserLifecycle: Lifecycle = {
@@ -50,14 +56,6 @@ export const browserLifecycle: Lifecycle = {
     });
   },
 };
-
-function yieldToEventLoop(): Promise<unknown> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = resolve;
-    port2.postMessage(null);
-  });
-}
 
 export const browserClock: Clock = {
   ...createSystemClock(yieldToEventLoop),

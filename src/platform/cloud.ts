@@ -1,4 +1,4 @@
-interface HttpRequest {
+export interface HttpRequest {
   method: string;
   headers: Record<string, string>;
   body?: Uint8Array | string;

@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
   const { autoLockMinutes, wifiOnly } = useStore(services.settings.store);
   const updateSettings = useUpdateSettings();
   const { value: usage, reloadValue } = useAsyncValue(
-    useCallback(() => measureStorageUsage(services), [services]),
+    useCallback((signal) => measureStorageUsage(services, signal), [services]),
   );
 
   const [clearCache] = useAsyncAction(async () => {
@@ -72,13 +72,13 @@ export function SettingsScreen(): ReactElement {
             icon="pin-outline"
             title="Offline files"
             description="Kept offline, or waiting to upload."
-            accessory={usage && <MonoText>{formatSize(usage.offlineBytes)}</MonoText>}
+            accessory={<MonoText>{usage ? formatSize(usage.offlineBytes) : '…'}</MonoText>}
           />
           <ListRow
             icon="broom"
             title="Clear cache"
             description="Removes temporary copies. No file is lost."
-            accessory={usage && <MonoText>{formatSize(usage.cacheBytes)}</MonoText>}
+            accessory={<MonoText>{usage ? formatSize(usage.cacheBytes) : '…'}</MonoText>}
             onPress={clearCache}
           />
         </CardGroup>

@@ -26,6 +26,12 @@ it.each([0, 1, 1000, 2001])('round-trips an index of %i entries', async (length)
   expect(await roundTrip(index)).toEqual(index);
 });
 
+it('writes an edit to a slice that was serialized before', async () => {
+  await sealIndex(nodeEngine, key, INDEX);
+  const editedIndex = renameEntry(new Tree(INDEX), 'b', 'renamed', 0);
+  expect(await roundTrip(editedIndex)).toEqual(editedIndex);
+});
+
 it('keeps unknown fields through a merge and an edit', async () => {
   const index = await roundTrip(buildIndex([buildFile('a', { color: 'red' })], { theme: 'dark' }));
   const editedIndex = await roundTrip(renameEntry(new Tree(merge(index)), 'a', 'b', 0));

@@ -2,9 +2,13 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { VaultForm } from './form';
-import { describePasswordStrength } from './password-strength';
 import { PasswordField } from '../../components/TextField';
+import { useAsyncValue } from '../../hooks/use-async-value';
 import { isLongEnough, PASSWORD_TOO_SHORT } from '../../lib/format/header';
+
+/** Evaluating the module indexes its dictionaries, which must not delay the app's launch. */
+const loadEstimator = (): Promise<typeof import('./password-strength')> =>
+  import('./password-strength');
 
 export function PasswordFields({
   form: { control, setFocus },
@@ -16,12 +20,13 @@ export function PasswordFields({
     name: ['name', 'password', 'confirmation'],
   });
   const deferredPassword = useDeferredValue(password);
+  const { value: estimator } = useAsyncValue(loadEstimator);
   const strengthHint = useMemo(
     () =>
-      isLongEnough(deferredPassword)
-        ? describePasswordStrength(deferredPassword, name)
+      estimator && isLongEnough(deferredPassword)
+        ? estimator.describePasswordStrength(deferredPassword, name)
         : PASSWORD_TOO_SHORT,
-    [deferredPassword, name],
+    [estimator, deferredPassword, name],
   );
 
   return (

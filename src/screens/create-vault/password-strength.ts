@@ -12,14 +12,12 @@ const STRENGTH_HINTS = [
   'Strong password.',
 ] as const;
 
-let estimator: ZxcvbnFactory | undefined;
+const estimator = new ZxcvbnFactory({
+  dictionary,
+  graphs: adjacencyGraphs,
+  maxLength: MAX_CHECKED_LENGTH,
+});
 
 export function describePasswordStrength(password: string, vaultName: string): string {
-  // Indexing the dictionaries is slow, so it is deferred until the first use.
-  estimator ??= new ZxcvbnFactory({
-    dictionary,
-    graphs: adjacencyGraphs,
-    maxLength: MAX_CHECKED_LENGTH,
-  });
   return STRENGTH_HINTS[estimator.check(password, [vaultName, 'tuckaway']).score];
 }

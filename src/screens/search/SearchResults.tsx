@@ -57,7 +57,8 @@ export const SearchResults = memo(function SearchResults({
           </MonoText>
           <FlatList
             data={results}
-            keyExtractor={({ id }) => id}
+            // Keys by index let each keystroke update the mounted rows instead of replacing them.
+            keyExtractor={(_, index) => String(index)}
             getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
             windowSize={3}
             keyboardShouldPersistTaps="handled"

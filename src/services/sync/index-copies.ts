@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 
 import { downloadHeader, type RemoteConnection } from './remote-vault';
 import { bytesSource, collectBytes, utf8 } from '../../lib/bytes';
+import { groupBy } from '../../lib/collections';
 import { AppError, hasErrorKind } from '../../lib/errors';
 import type { Engine } from '../../lib/format/engine';
 import { parseHeader } from '../../lib/format/header';
@@ -26,12 +27,18 @@ export interface IndexCopy {
 
 /** Two indexes have the same hash if they differ only in `version` and in order. */
 export async function computeContentHash({ cipher, clock }: Engine, index: Index): Promise<string> {
+  const hashSorted = async (values: string[]): Promise<string> =>
+    hex.encode(await cipher.computeSha256(utf8(JSON.stringify(values.sort()))));
   await clock.yieldIfBusy();
   const lines = contentLines(index);
   await clock.yieldIfBusy();
-  lines.sort();
-  await clock.yieldIfBusy();
-  return hex.encode(await cipher.computeSha256(utf8(JSON.stringify(lines))));
+  // Each line starts with a random id, so grouping by first character gives short, even steps.
+  const groupDigests: string[] = [];
+  for (const group of groupBy(lines, (line) => line[0]).values()) {
+    await clock.yieldIfBusy();
+    groupDigests.push(await hashSorted(group));
+  }
+  return hashSorted(groupDigests);
 }
 
 /** Downloads and decrypts each index copy among `rootItems`, except the remembered one. */

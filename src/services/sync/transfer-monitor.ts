@@ -27,6 +27,8 @@ export class TransferMonitor {
   private scheduleUpdate(): void {
     if (this.isUpdateScheduled) return;
     this.isUpdateScheduled = true;
+    // A new batch is captured at once, because its first transfers can finish within the interval.
+    if (this.batchIds.size === 0) this.store.setState(this.takeSnapshot());
     this.storage.platform.clock.setTimer(PROGRESS_INTERVAL_MS, () => {
       this.isUpdateScheduled = false;
       this.store.setState(this.takeSnapshot());

@@ -6,7 +6,7 @@ import {
 } from './index-copies';
 import { resolveLostBlobs } from './lost-blobs';
 import { mergeIndexCopies } from './merge-copies';
-import { capturePublication, recordPublication } from './publication';
+import { capturePublication, hasUnpublishedChanges, recordPublication } from './publication';
 import { deleteRemovedBlobs } from './remote-cleanup';
 import type { RemoteConnection } from './remote-vault';
 import { bytesSource } from '../../lib/bytes';
@@ -35,7 +35,11 @@ export async function runUnlockedPass(
   );
   const index = withoutEntries(context.session.getTree().index, queuedIds);
 
-  const contentHash = await computeContentHash(context.platform, index);
+  const publishedHash = hasUnpublishedChanges(context)
+    ? undefined
+    : context.record.getCheckpoint().mergedCopy?.contentHash;
+
+  const contentHash = publishedHash ?? (await computeContentHash(context.platform, index));
   const { item, version } =
     findEqualCopy(copies, contentHash) ?? (await publishIndex(context, connection, index, copies));
   await deleteOtherCopies(connection, copies, item.id);

@@ -140,6 +140,7 @@ export class LocalIndex {
   private async writeIndex({ index, writeRows, maxSealedBytes }: IndexChange): Promise<void> {
     const { platform, database, record, blobs, vaultId } = this.storage;
     const key = this.session.getKey();
+    await platform.clock.yieldIfBusy();
     const sealed = await sealIndex(platform, key, index, maxSealedBytes);
     await platform.clock.yieldIfBusy();
     const tree = new Tree(index);
