@@ -198,6 +198,26 @@ describe('extract', () => {
   });
 });
 
+describe('a batch that is large enough for worker threads', () => {
+  const fileNames = Array.from({ length: 40 }, (_, index) => `file ${index + 10}`);
+
+  it('round-trips every file', async () => {
+    const workspace = await createWorkspaceWithVault(fileNames);
+    await workspace.runTool(['extract', 'vault', 'out']);
+    expect(fileNames.map((name) => fs.readFileSync(workspace.getPath(`out/${name}`), 'utf8'))).toEqual(fileNames.map((name) => `content of ${name}`));
+  });
+
+  it('names a file whose blob is missing', async () => {
+    const workspace = await createWorkspaceWithVault(fileNames);
+    const [{ blobName }] = JSON.parse((await workspace.runTool(['list', 'vault', '--json'])).stdout);
+    fs.rmSync(workspace.getPath(`vault/data/${blobName}.bin`));
+    expect(await workspace.runTool(['check', 'vault'])).toMatchObject({
+      exitCode: 1,
+      stderr: 'tuckaway: file 10: This file is missing from storage.\nChecked 40 files: 1 damaged or missing.\n',
+    });
+  });
+});
+
 describe('interoperability with the app', () => {
   it('extracts a backup that the app made, byte for byte', async () => {
     const workspace = new Workspace();

@@ -1,5 +1,6 @@
 import type { CloudConfig } from '../src/platform/cloud';
 
+export const DEFAULT_STAND_IN_HOST = '127.0.0.1';
 export const DEFAULT_STAND_IN_PORT = 8090;
 
 /** Offered on the sign-in pages. Any other address that ends in `.test` creates an account. */
@@ -13,7 +14,8 @@ export const BACKEND_MODES = ['real', 'fixed', '401', '503', 'slow'] as const;
 export type BackendMode = (typeof BACKEND_MODES)[number];
 
 export function getStandInUrl(): string {
-  return `http://127.0.0.1:${process.env.EXPO_PUBLIC_STAND_IN_PORT ?? DEFAULT_STAND_IN_PORT}`;
+  const host = String(process.env.EXPO_PUBLIC_STAND_IN_HOST ?? DEFAULT_STAND_IN_HOST);
+  return `http://${host}:${process.env.EXPO_PUBLIC_STAND_IN_PORT ?? DEFAULT_STAND_IN_PORT}`;
 }
 
 export function getBackendUrl(baseUrl: string, mode: BackendMode): string {

@@ -12,9 +12,9 @@ const LONG_NAME =
   'Quarterly report for the regional planning committee, final version (signed).pdf';
 const NON_LATIN_NAME = '東京 旅行の記録 — تقرير.docx';
 
-/** Waits for `landmark`, then audits the screen in the light and the dark theme. */
-async function expectAccessible(phone, name, landmark) {
-  await expect(landmark).toBeVisible();
+/** Waits for `expectedElement`, then audits the screen in the light and the dark theme. */
+async function expectAccessible(phone, name, expectedElement) {
+  await expect(expectedElement).toBeVisible();
   await phone.page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light']) {
     await phone.page.emulateMedia({ colorScheme });

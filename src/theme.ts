@@ -12,6 +12,8 @@ export const RADIUS = { tile: 10, banner: 14, card: 26, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
 export const MONO_FONT = 'JetBrainsMono_400Regular';
+/** Any non-zero spacing disables the font's ligatures, which would alter text such as "!=". */
+export const MONO_LETTER_SPACING = 0.1;
 
 const LIGHT_PALETTE = {
   background: '#faf8f5',

@@ -7,9 +7,8 @@ import cors from 'cors';
 import express from 'express';
 
 import { createApp } from '../../server/app';
-import { parseConfig } from '../../server/config';
-import type { ProviderId } from '../../src/lib/providers/provider';
-import { getBackendUrl, STAND_IN_CLIENT_ID } from '../stand-in-config';
+import { PROVIDER_IDS, type ProviderId } from '../../src/lib/providers/provider';
+import { DEFAULT_STAND_IN_HOST, getBackendUrl, STAND_IN_CLIENT_ID } from '../stand-in-config';
 import { AccountRegistry } from './account-registry';
 import { sendErrorResponse } from './api-support';
 import { createStandInBackend } from './backend';
@@ -19,6 +18,8 @@ import { createDropboxRouter } from './dropbox/router';
 import { createOAuthRouter, STAND_IN_CLIENT_SECRET } from './oauth';
 
 interface StandInOptions {
+  /** Defaults to loopback. */
+  host?: string;
   /** 0 selects a free port. */
   port: number;
   dataDirectory: string;
@@ -35,8 +36,9 @@ export interface StandIns {
 
 const LOOPBACK_ORIGIN = /^http:\/\/(([\w-]+\.)?localhost|127\.0\.0\.1)(:\d+)?$/;
 
-/** Serves both providers, the real backend and the stand-in backend on one loopback port. */
+/** Serves both providers, the real backend and the stand-in backend on one port. */
 export async function startStandIns({
+  host = DEFAULT_STAND_IN_HOST,
   port,
   dataDirectory,
   appRedirectUrl,
@@ -44,9 +46,9 @@ export async function startStandIns({
   const gdrive = new AccountRegistry(join(dataDirectory, 'gdrive'));
   const dropbox = new AccountRegistry(join(dataDirectory, 'dropbox'));
   const app = express().set('etag', false);
-  const server = app.listen(port, '127.0.0.1');
+  const server = app.listen(port, host);
   await once(server, 'listening');
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const baseUrl = `http://${host}:${(server.address() as AddressInfo).port}`;
   const backendUrl = getBackendUrl(baseUrl, 'real');
 
   app.use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: '*', maxAge: 7200 }));
@@ -99,17 +101,13 @@ export async function startStandIns({
 }
 
 function createRealBackend(baseUrl: string, appRedirectUrl: string): express.Express {
-  return createApp(
-    parseConfig({
-      PUBLIC_URL: getBackendUrl(baseUrl, 'real'),
-      APP_REDIRECT_URL: appRedirectUrl,
-      MAX_REQUESTS_PER_MINUTE: '10000',
-      GOOGLE_CLIENT_ID: STAND_IN_CLIENT_ID,
-      GOOGLE_CLIENT_SECRET: STAND_IN_CLIENT_SECRET,
-      GOOGLE_TOKEN_URL: `${baseUrl}/gdrive/oauth/token`,
-      DROPBOX_CLIENT_ID: STAND_IN_CLIENT_ID,
-      DROPBOX_CLIENT_SECRET: STAND_IN_CLIENT_SECRET,
-      DROPBOX_TOKEN_URL: `${baseUrl}/dropbox/oauth/token`,
-    }),
-  );
+  const credentials = { clientId: STAND_IN_CLIENT_ID, clientSecret: STAND_IN_CLIENT_SECRET };
+  return createApp({
+    port: 0,
+    publicUrl: getBackendUrl(baseUrl, 'real'),
+    appRedirectUrl,
+    trustedProxyCount: 0,
+    maxRequestsPerMinute: 10_000,
+    clients: new Map(PROVIDER_IDS.map((id) => [id, { ...credentials, tokenUrl: `${baseUrl}/${id}/oauth/token` }])),
+  });
 }

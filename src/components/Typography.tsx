@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from 'react-native-paper';
 
-import { MONO_FONT, useAppTheme } from '../theme';
+import { MONO_FONT, MONO_LETTER_SPACING, useAppTheme } from '../theme';
 
 type Props = TextProps<never>;
 
@@ -30,5 +30,5 @@ export function ErrorText({ style, ...props }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mono: { fontFamily: MONO_FONT, fontSize: 12 },
+  mono: { fontFamily: MONO_FONT, letterSpacing: MONO_LETTER_SPACING, fontSize: 12 },
 });

@@ -22,7 +22,6 @@ const MESSAGES = {
   'source-changed': 'The file changed while it was being read. Add it again.',
   'copy-failed': 'The copy does not match the original. Try again, or choose another place.',
   interrupted: 'Adding this file was interrupted. Add it again.',
-  'media-denied': 'Tuckaway has no access to your photos.',
   'original-unavailable':
     'The original is not on this phone and could not be fetched. Go online and try again.',
 

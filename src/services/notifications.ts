@@ -40,9 +40,9 @@ export class Notifications {
     if (this.store.getState().toast === toast) this.store.setState({ toast: null });
   }
 
-  /** Ignores `cancelled` and `locked`, which are results of the user's own action. */
+  /** Ignores `cancelled`, which is the result of the user's own action. */
   showError(error: unknown): void {
-    if (!hasErrorKind(error, 'cancelled', 'locked'))
+    if (!hasErrorKind(error, 'cancelled'))
       this.showToast('error', getErrorMessage(error));
   }
 

@@ -10,8 +10,7 @@ import { generateBytes, hashBytes } from '../support/local-fixture';
 import {
   createCloudVault,
   createPickedFile,
-  getEntry,
-  getOnlyVault,
+  getEntry, getLocalBlobPath, getOnlyVault,
   importFiles,
   openExistingVault,
   readBytes,
@@ -55,6 +54,12 @@ describe.each(['gdrive', 'dropbox'])('on a second device with %s', (providerId) 
       );
       expect(hashBytes(await readBytes(vault, 'video'))).toBe(hashBytes(VIDEO));
       expect(cloud.requests.filter(isDownload)).toHaveLength(PART_COUNT + 1);
+    });
+
+    it('accepts a whole file without a Content-Length in answer to a range request', async () => {
+      const { cloud, vault } = await openOnSecondDevice(['f']);
+      cloud.interceptRequest = async (_request, sendRequest) => ({ ...(await sendRequest()), status: 200, headers: new Headers() });
+      expect(await readText(vault, 'f')).toBe('content of f');
     });
 
     it('resumes after a kill and refetches at most one part', async () => {
@@ -121,6 +126,15 @@ describe.each(['gdrive', 'dropbox'])('on a second device with %s', (providerId) 
       await waitUntilAvailable(vault, 'D/later');
       device.setNetworkType('none');
       expect(await readText(vault, 'D/later')).toBe('content of later');
+    });
+
+    it('replaces a corrupt local blob with the copy at the provider', async () => {
+      const { device, vault } = await openOnSecondDevice(['f']);
+      await vault.offlineFiles.setPinned([ROOT_ENTRY_ID], true);
+      await waitUntilAvailable(vault, 'f');
+      device.volume.writeFile(getLocalBlobPath(vault, 'f'), new Uint8Array(5));
+      await expect(readText(vault, 'f')).rejects.toMatchObject({ kind: 'damaged' });
+      expect(await readText(vault, 'f')).toBe('content of f');
     });
 
     it('frees the space when it is turned off', async () => {

@@ -23,7 +23,7 @@ export function ProgressCard({
     bytesTotal > 0
       ? computeFraction(bytesDone, bytesTotal)
       : computeFraction(filesDone, filesTotal);
-  const facts = [
+  const metrics = [
     `${filesDone}/${filesTotal}`,
     formatSize(bytesTotal),
     ...(rate ? [`${formatSize(rate)}/s`] : []),
@@ -50,7 +50,7 @@ export function ProgressCard({
         </Text>
         <ProgressBar label={title} fraction={fraction} />
         <View>
-          <MonoText numberOfLines={1}>{filesTotal > 0 ? facts.join(' · ') : 'Preparing'}</MonoText>
+          <MonoText numberOfLines={1}>{filesTotal > 0 ? metrics.join(' · ') : 'Preparing'}</MonoText>
           <SecondaryText>Leaving the app pauses this.</SecondaryText>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -30,6 +30,7 @@ const LOCATION_OPTIONS = (['local', ...PROVIDER_IDS] as const).map((value) => ({
 
 export function CreateVaultScreen({ route }: ScreenProps<'CreateVault'>): ReactElement {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const services = useServices();
   const { overlayElement, showOverlay, closeOverlay } = useOverlay();
   const form = useForm({
@@ -55,7 +56,7 @@ export function CreateVaultScreen({ route }: ScreenProps<'CreateVault'>): ReactE
     navigateToVault(navigation, await createVault(services, { name, password, parentFolder }));
   });
 
-  usePreventRemove(isDirty && !isCreating, ({ data }) =>
+  usePreventRemove(isFocused && isDirty && !isCreating, ({ data }) =>
     showOverlay(
       <ConfirmDialog
         title="Discard this vault?"

@@ -47,7 +47,7 @@ export function ByteComparison({ vault, file }: { vault: Vault; file: FileEntry 
           <View style={styles.section}>
             <Text variant="bodyLarge">{name}</Text>
             {bytes && (
-              <MonoText maxFontSizeMultiplier={1.2} style={styles.dump}>
+              <MonoText maxFontSizeMultiplier={1.2}>
                 {formatHexDump(bytes)}
               </MonoText>
             )}
@@ -61,5 +61,4 @@ export function ByteComparison({ vault, file }: { vault: Vault; file: FileEntry 
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, padding: SPACING.gutter },
-  dump: { fontVariant: ['no-contextual'] },
 });

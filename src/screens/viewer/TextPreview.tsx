@@ -8,7 +8,7 @@ import { SecondaryText } from '../../components/Typography';
 import { FileContentStatus } from '../../components/entries/FileContentStatus';
 import { useFileContent } from '../../components/entries/use-file-content';
 import { formatSize } from '../../lib/labels';
-import { MONO_FONT, SPACING } from '../../theme';
+import { MONO_FONT, MONO_LETTER_SPACING, SPACING } from '../../theme';
 
 const MAX_PREVIEW_BYTES = 1_000_000;
 
@@ -60,5 +60,5 @@ export function TextPreview({ vault, file }: FileProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.gutter },
-  line: { fontFamily: MONO_FONT, fontSize: 14, lineHeight: 21, fontVariant: ['no-contextual'] },
+  line: { fontFamily: MONO_FONT, fontSize: 14, lineHeight: 21, letterSpacing: MONO_LETTER_SPACING },
 });

@@ -9,6 +9,7 @@ import { decryptFile } from '../../lib/vault/contents';
 import { getBlobPath } from '../../lib/vault/layout';
 import type { Directory } from '../../platform/files';
 import type { NetworkOptions } from '../connectivity';
+import { isOpenUpload } from '../storage/transfer-queue';
 import type { Downloader } from '../sync/downloader';
 import type { SyncScheduler } from '../sync/scheduler';
 import type { VaultContext } from '../vault/context';
@@ -45,11 +46,7 @@ export class BlobReader {
         await flags.setFlag('damaged', [file.id], false);
         return result;
       } catch (error) {
-        if (hasErrorKind(error, 'damaged')) {
-          // The provider's copy may be intact, so the next read downloads it again.
-          await blobs.cacheDirectory.deletePath(getBlobPath(file.blobName));
-          await flags.setFlag('damaged', [file.id], true);
-        }
+        if (hasErrorKind(error, 'damaged')) await this.handleDamagedBlob(file);
         throw error;
       }
     });
@@ -76,6 +73,13 @@ export class BlobReader {
       );
       return { plaintext: concatBytes(parts), ciphertext };
     });
+  }
+
+  /** Deletes the local copy if the provider has one, which may be intact, for the next read. */
+  private async handleDamagedBlob(file: FileEntry): Promise<void> {
+    const { record, transferQueue, blobs, flags } = this.context;
+    if (record.isCloud() && !isOpenUpload(transferQueue.getTransfer('up', file.id))) await blobs.deleteBlobs([file.blobName]);
+    await flags.setFlag('damaged', [file.id], true);
   }
 
   private async readBlob<T>(
@@ -118,7 +122,7 @@ export class BlobReader {
         return this.downloader.downloadBlob(store, target, taskOptions);
       });
     } catch (cause) {
-      await this.handOverDownload(file, options.signal);
+      await this.cancelOrResumeDownload(file, options.signal);
       throw hasErrorKind(cause, 'offline') ? new AppError('file-offline', { cause }) : cause;
     }
     const directory = await blobs.locateBlob(file.blobName);
@@ -142,7 +146,7 @@ export class BlobReader {
   }
 
   /** A download that its reader aborted is cancelled. Any other continues in the background. */
-  private async handOverDownload(file: FileEntry, signal: AbortSignal | undefined): Promise<void> {
+  private async cancelOrResumeDownload(file: FileEntry, signal: AbortSignal | undefined): Promise<void> {
     const { database, transferQueue } = this.context;
     const download = transferQueue.getTransfer('down', file.id);
     if (download?.state !== 'queued') return;

@@ -54,7 +54,8 @@ async function listFolder(
     .map(({ id, name, shortcutDetails }) => ({ id: shortcutDetails?.targetId ?? id, name }));
   if (header || subfolders.length === 0) return { header, subfolders: [] };
 
-  const allHeaders = await api.listFiles(HEADER_CLAUSE, signal, `${FILE_FIELDS},parents`);
+  // `isVault` is only a hint, so a failed search must not fail the listing.
+  const allHeaders = await api.listFiles(HEADER_CLAUSE, signal, `${FILE_FIELDS},parents`).catch(() => []);
   const vaultFolderIds = new Set(allHeaders.flatMap(({ parents }) => parents ?? []));
   return {
     header,

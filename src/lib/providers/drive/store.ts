@@ -65,7 +65,7 @@ export class DriveStore implements VaultStore {
     const upload = new DriveUpload(this.api, { parentId, name }, source, options);
     const item = toRemoteItem(parentPath, await upload.uploadFile());
     this.resolver.cacheItem(item);
-    // Another device may delete a replaceable file at any time, so only listings can vouch for it.
+    // Another device may delete a replaceable file at any time, so it is not assumed to exist.
     if (parentPath === '' && !options.allowsDuplicate) this.resolver.addUnlistedRootItem(item);
     options.onProgress?.(source.size);
     return item;
