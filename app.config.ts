@@ -18,11 +18,13 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     supportsTablet: true,
-    infoPlist: { NSAppTransportSecurity: {
+    infoPlist: {
+      NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         // A development build loads Metro and the stand-ins over HTTP from the local network.
         NSAllowsLocalNetworking: process.env.TUCKAWAY_DEV_BUILD === '1',
-      } },
+      },
+    },
   },
   android: {
     package: APP_ID,

@@ -204,16 +204,21 @@ describe('a batch that is large enough for worker threads', () => {
   it('round-trips every file', async () => {
     const workspace = await createWorkspaceWithVault(fileNames);
     await workspace.runTool(['extract', 'vault', 'out']);
-    expect(fileNames.map((name) => fs.readFileSync(workspace.getPath(`out/${name}`), 'utf8'))).toEqual(fileNames.map((name) => `content of ${name}`));
+    expect(
+      fileNames.map((name) => fs.readFileSync(workspace.getPath(`out/${name}`), 'utf8')),
+    ).toEqual(fileNames.map((name) => `content of ${name}`));
   });
 
   it('names a file whose blob is missing', async () => {
     const workspace = await createWorkspaceWithVault(fileNames);
-    const [{ blobName }] = JSON.parse((await workspace.runTool(['list', 'vault', '--json'])).stdout);
+    const [{ blobName }] = JSON.parse(
+      (await workspace.runTool(['list', 'vault', '--json'])).stdout,
+    );
     fs.rmSync(workspace.getPath(`vault/data/${blobName}.bin`));
     expect(await workspace.runTool(['check', 'vault'])).toMatchObject({
       exitCode: 1,
-      stderr: 'tuckaway: file 10: This file is missing from storage.\nChecked 40 files: 1 damaged or missing.\n',
+      stderr:
+        'tuckaway: file 10: This file is missing from storage.\nChecked 40 files: 1 damaged or missing.\n',
     });
   });
 });

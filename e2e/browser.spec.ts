@@ -79,7 +79,11 @@ test('a selection is exported under the real names', async ({ phone }) => {
 
 test('a photo with EXIF data keeps its bytes through each import route', async ({ phone }) => {
   const content = addExifSegment(PHOTO.buffer, new Date('2019-05-01'), 1);
-  const [asFile, asMedia, asShare] = ['file.jpg', 'media.heic', 'share.jpg'].map((name) => ({ name, mimeType: '', buffer: content }));
+  const [asFile, asMedia, asShare] = ['file.jpg', 'media.heic', 'share.jpg'].map((name) => ({
+    name,
+    mimeType: '',
+    buffer: content,
+  }));
   await phone.addFirstFiles([asFile]);
   await phone.addFiles([asMedia], 'Add photos/videos');
   await phone.chooseFiles([asShare], () => phone.tapPanelButton('Share from another app'));
@@ -89,7 +93,11 @@ test('a photo with EXIF data keeps its bytes through each import route', async (
   await phone.runMenuAction('More options', 'Select');
   await phone.tapButtons('Select all', 'Export', 'Use this folder');
   await expect(phone.getText('Exported 3 files.')).toBeVisible();
-  expect([...(await readDeviceFiles(phone.page, 'shared/')).values()]).toEqual([content, content, content]);
+  expect([...(await readDeviceFiles(phone.page, 'shared/')).values()]).toEqual([
+    content,
+    content,
+    content,
+  ]);
 });
 
 test('a selection is deleted together', async ({ phone }) => {

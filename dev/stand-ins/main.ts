@@ -5,7 +5,9 @@ import { DEFAULT_STAND_IN_PORT } from '../stand-in-config';
 import { startStandIns } from './server';
 
 async function main(): Promise<void> {
-  const { values } = parseArgs({ options: { host: { type: 'string' }, 'app-redirect-url': { type: 'string' } } });
+  const { values } = parseArgs({
+    options: { host: { type: 'string' }, 'app-redirect-url': { type: 'string' } },
+  });
   const standIns = await startStandIns({
     host: values.host,
     port: DEFAULT_STAND_IN_PORT,

@@ -108,6 +108,8 @@ function createRealBackend(baseUrl: string, appRedirectUrl: string): express.Exp
     appRedirectUrl,
     trustedProxyCount: 0,
     maxRequestsPerMinute: 10_000,
-    clients: new Map(PROVIDER_IDS.map((id) => [id, { ...credentials, tokenUrl: `${baseUrl}/${id}/oauth/token` }])),
+    clients: new Map(
+      PROVIDER_IDS.map((id) => [id, { ...credentials, tokenUrl: `${baseUrl}/${id}/oauth/token` }]),
+    ),
   });
 }

@@ -42,8 +42,7 @@ export class Notifications {
 
   /** Ignores `cancelled`, which is the result of the user's own action. */
   showError(error: unknown): void {
-    if (!hasErrorKind(error, 'cancelled'))
-      this.showToast('error', getErrorMessage(error));
+    if (!hasErrorKind(error, 'cancelled')) this.showToast('error', getErrorMessage(error));
   }
 
   showReport(report: Report): void {

@@ -10,7 +10,9 @@ import { generateBytes, hashBytes } from '../support/local-fixture';
 import {
   createCloudVault,
   createPickedFile,
-  getEntry, getLocalBlobPath, getOnlyVault,
+  getEntry,
+  getLocalBlobPath,
+  getOnlyVault,
   importFiles,
   openExistingVault,
   readBytes,
@@ -58,7 +60,11 @@ describe.each(['gdrive', 'dropbox'])('on a second device with %s', (providerId) 
 
     it('accepts a whole file without a Content-Length in answer to a range request', async () => {
       const { cloud, vault } = await openOnSecondDevice(['f']);
-      cloud.interceptRequest = async (_request, sendRequest) => ({ ...(await sendRequest()), status: 200, headers: new Headers() });
+      cloud.interceptRequest = async (_request, sendRequest) => ({
+        ...(await sendRequest()),
+        status: 200,
+        headers: new Headers(),
+      });
       expect(await readText(vault, 'f')).toBe('content of f');
     });
 

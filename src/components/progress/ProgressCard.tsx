@@ -50,7 +50,9 @@ export function ProgressCard({
         </Text>
         <ProgressBar label={title} fraction={fraction} />
         <View>
-          <MonoText numberOfLines={1}>{filesTotal > 0 ? metrics.join(' · ') : 'Preparing'}</MonoText>
+          <MonoText numberOfLines={1}>
+            {filesTotal > 0 ? metrics.join(' · ') : 'Preparing'}
+          </MonoText>
           <SecondaryText>Leaving the app pauses this.</SecondaryText>
         </View>
       </View>

@@ -44,10 +44,20 @@ describe('encryptBlob', () => {
 
   it('reports the exact size and progress of a source larger than 4 GiB', async () => {
     const size = 2 ** 32 + 1;
-    const source = { size, read: async (offset, length, buffer) => buffer?.subarray(0, length) ?? new Uint8Array(Math.min(length, size - offset)) };
+    const source = {
+      size,
+      read: async (offset, length, buffer) =>
+        buffer?.subarray(0, length) ?? new Uint8Array(Math.min(length, size - offset)),
+    };
     const totals = { written: 0, reported: 0 };
     const write = async ({ length }) => void (totals.written += length);
-    await encryptBlob(nodeEngine, KEY, source, { write }, { onProgress: (bytesDone) => (totals.reported = bytesDone) });
+    await encryptBlob(
+      nodeEngine,
+      KEY,
+      source,
+      { write },
+      { onProgress: (bytesDone) => (totals.reported = bytesDone) },
+    );
     expect(totals).toEqual({ written: 4 + size + 1025 * 28, reported: size });
   });
 

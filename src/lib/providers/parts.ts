@@ -31,7 +31,10 @@ export async function downloadInParts(
     const { bytes, fileSize } = await client.runWithRetries(signal, async (sendRequest) =>
       parseRangeResponse(
         await requestRange(sendRequest, `bytes=${offset}-${partEnd - 1}`),
-        offset, partEnd, file.size),
+        offset,
+        partEnd,
+        file.size,
+      ),
     );
     if (file.size !== undefined && fileSize !== file.size) throw new AppError('damaged');
     await sink.write(bytes);
@@ -44,11 +47,17 @@ export async function downloadInParts(
 /** Throws a `RetryableError` unless the body is exactly the range from `start` to `end`. */
 function parseRangeResponse(
   { status, headers, body }: HttpResponse,
-  start: number, end: number, expectedSize: number | undefined): { bytes: Uint8Array; fileSize: number } {
+  start: number,
+  end: number,
+  expectedSize: number | undefined,
+): { bytes: Uint8Array; fileSize: number } {
   if (status === 416) return { bytes: new Uint8Array(0), fileSize: start };
 
   // A server may ignore the Range header and send the whole file, possibly with no Content-Length.
-  if (status === 200 && body.length === Number(headers.get('Content-Length') ?? expectedSize ?? body.length)) {
+  if (
+    status === 200 &&
+    body.length === Number(headers.get('Content-Length') ?? expectedSize ?? body.length)
+  ) {
     return { bytes: body.subarray(start, end), fileSize: body.length };
   }
 

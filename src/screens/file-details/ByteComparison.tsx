@@ -46,11 +46,7 @@ export function ByteComparison({ vault, file }: { vault: Vault; file: FileEntry 
         <CardGroup key={title} title={title}>
           <View style={styles.section}>
             <Text variant="bodyLarge">{name}</Text>
-            {bytes && (
-              <MonoText maxFontSizeMultiplier={1.2}>
-                {formatHexDump(bytes)}
-              </MonoText>
-            )}
+            {bytes && <MonoText maxFontSizeMultiplier={1.2}>{formatHexDump(bytes)}</MonoText>}
           </View>
         </CardGroup>
       ))}

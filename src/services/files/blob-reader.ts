@@ -78,7 +78,8 @@ export class BlobReader {
   /** Deletes the local copy if the provider has one, which may be intact, for the next read. */
   private async handleDamagedBlob(file: FileEntry): Promise<void> {
     const { record, transferQueue, blobs, flags } = this.context;
-    if (record.isCloud() && !isOpenUpload(transferQueue.getTransfer('up', file.id))) await blobs.deleteBlobs([file.blobName]);
+    if (record.isCloud() && !isOpenUpload(transferQueue.getTransfer('up', file.id)))
+      await blobs.deleteBlobs([file.blobName]);
     await flags.setFlag('damaged', [file.id], true);
   }
 
@@ -146,7 +147,10 @@ export class BlobReader {
   }
 
   /** A download that its reader aborted is cancelled. Any other continues in the background. */
-  private async cancelOrResumeDownload(file: FileEntry, signal: AbortSignal | undefined): Promise<void> {
+  private async cancelOrResumeDownload(
+    file: FileEntry,
+    signal: AbortSignal | undefined,
+  ): Promise<void> {
     const { database, transferQueue } = this.context;
     const download = transferQueue.getTransfer('down', file.id);
     if (download?.state !== 'queued') return;

@@ -174,7 +174,8 @@ export class SyncScheduler {
     const { platform, connectivity, session } = this.context;
     // A reconnect resumes a blocked sync, and only an unlock can resolve a conflict.
     const needsRetry =
-      this.isEnabled() && connectivity.getBlocker() === null &&
+      this.isEnabled() &&
+      connectivity.getBlocker() === null &&
       [...this.errorsByPhase.values()].some((kind) => kind !== 'conflict' || session.isUnlocked());
     if (!needsRetry) {
       this.cancelRetryTimer?.();

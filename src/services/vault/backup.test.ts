@@ -78,8 +78,12 @@ describe('backUpVault', () => {
 
   it('says so and leaves no incomplete backup if the vault locks', async () => {
     const { vault, target } = await setUpVault();
-    const directory = target.mountFileSystem(async () => void (target.listFilePaths().length > 0 && vault.lockManager.lockVault()));
-    await expect(backUpVault(vault, directory)).rejects.toThrow('The vault was locked before this finished.');
+    const directory = target.mountFileSystem(
+      async () => void (target.listFilePaths().length > 0 && vault.lockManager.lockVault()),
+    );
+    await expect(backUpVault(vault, directory)).rejects.toThrow(
+      'The vault was locked before this finished.',
+    );
     expect(target.listFilePaths()).toEqual([]);
   });
 

@@ -39,9 +39,14 @@ export async function backUpVault(
       `${record.getRef().name} ${lightFormat(startedAt, 'yyyy-MM-dd')}`,
     );
     try {
-      const skippedFiles = await writeBackup(vault, backupDirectory, { ...options, allowsCellular });
+      const skippedFiles = await writeBackup(vault, backupDirectory, {
+        ...options,
+        allowsCellular,
+      });
       // The backup is complete, so a failure to record its time must not delete it.
-      await database.runTransaction((transaction) => record.updateRef(transaction, { lastBackupAt: startedAt })).catch(ignoreError);
+      await database
+        .runTransaction((transaction) => record.updateRef(transaction, { lastBackupAt: startedAt }))
+        .catch(ignoreError);
       return skippedFiles;
     } catch (error) {
       await backupDirectory.deletePath('').catch(ignoreError);

@@ -55,7 +55,9 @@ async function listFolder(
   if (header || subfolders.length === 0) return { header, subfolders: [] };
 
   // `isVault` is only a hint, so a failed search must not fail the listing.
-  const allHeaders = await api.listFiles(HEADER_CLAUSE, signal, `${FILE_FIELDS},parents`).catch(() => []);
+  const allHeaders = await api
+    .listFiles(HEADER_CLAUSE, signal, `${FILE_FIELDS},parents`)
+    .catch(() => []);
   const vaultFolderIds = new Set(allHeaders.flatMap(({ parents }) => parents ?? []));
   return {
     header,

@@ -43,7 +43,9 @@ async function listFolder(
 
   const searchArgs = { query: HEADER_FILE, options: { filename_only: true, max_results: 1000 } };
   // `isVault` is only a hint, so a failed search must not fail the listing.
-  const { matches } = await api.callRpc('files/search_v2', searchArgs, searchSchema, signal).catch(() => ({ matches: [] }));
+  const { matches } = await api
+    .callRpc('files/search_v2', searchArgs, searchSchema, signal)
+    .catch(() => ({ matches: [] }));
   const headerPaths = new Set(matches.map((match) => match.metadata.metadata.path_lower));
   return {
     header,
