@@ -59,6 +59,14 @@ test('a double tap on Create makes one folder and no error', async ({ phone }) =
   await expect(phone.getText(/^Tax/)).toHaveText(['Tax']);
 });
 
+test('the floating button shows that a picker has not returned yet', async ({ phone }) => {
+  await phone.chooseFiles([PHOTO], async () => {
+    await phone.runMenuAction('Add', 'Add photos/videos');
+    await expect(phone.getText('Getting files')).toBeVisible();
+  });
+  await expect(phone.getText('Getting files')).toBeHidden();
+});
+
 test('denied photo access is explained, and the file picker is offered', async ({ phone }) => {
   await phone.panel.getByLabel('Allow photo access').uncheck();
   await phone.runMenuAction('Add', 'Add photos/videos');

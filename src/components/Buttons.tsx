@@ -110,14 +110,18 @@ export function ToolbarButton({ label, icon, onPress, isDisabled }: Action): Rea
   );
 }
 
+/** With a `busyText` the button shows it beside a spinner, and can still be pressed. */
 export function FloatingButton({
   label,
   onPress,
-}: Pick<Action, 'label' | 'onPress'>): ReactElement {
+  busyText,
+}: Pick<Action, 'label' | 'onPress'> & { busyText?: string }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <FAB
       icon="plus"
+      label={busyText}
+      loading={busyText !== undefined}
       accessibilityLabel={label}
       onPress={() => onPress()}
       color={colors.onAccent}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { FloatingButton } from '../../components/Buttons';
@@ -18,11 +18,14 @@ export function AddButton({
 }): ReactElement {
   const { overlayElement, showOverlay, closeOverlay } = useOverlay();
   const { pickers } = vault.platform;
+  // After it closes, a system picker copies the selection, which can take minutes for long videos.
+  const [isPicking, setIsPicking] = useState(false);
 
   // The import is not awaited, so another can start while it runs.
   function startImport(picker: 'pickFiles' | 'pickMedia' | 'pickDirectory'): void {
+    setIsPicking(true);
     vault.importer
-      .importFromPicker(folderId, () => pickers[picker]())
+      .importFromPicker(folderId, () => pickers[picker]().finally(() => setIsPicking(false)))
       .catch((error: unknown) => vault.notifications.showError(error));
   }
 
@@ -75,7 +78,11 @@ export function AddButton({
 
   return (
     <>
-      <FloatingButton label="Add" onPress={showActions} />
+      <FloatingButton
+        label="Add"
+        onPress={showActions}
+        busyText={isPicking ? 'Getting files' : undefined}
+      />
       {overlayElement}
     </>
   );
