@@ -25,8 +25,9 @@ test('a long press opens the action sheet', async ({ phone }) => {
 });
 
 test('the sort order is natural and survives a relaunch', async ({ phone }) => {
-  await phone.addFirstFiles(createTextFiles('file 10', 'file 2', 'file 1'));
+  // Transactions commit in order, so the setting is saved once the files are listed.
   await phone.runMenuAction('Sort', 'Name, Z to A');
+  await phone.addFirstFiles(createTextFiles('file 10', 'file 2', 'file 1'));
   await expect(phone.getText(/^file \d+$/)).toHaveText(['file 10', 'file 2', 'file 1']);
   await phone.page.reload();
   await phone.tapRow('Work');
