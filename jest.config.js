@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: 2,
   // With a cold cache, the first test includes transforming every module of the app.
   testTimeout: 300_000,
   projects: ['android', 'ios'].map((platform) => ({

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import prettyBytes from 'pretty-bytes';
 
-import { runExpo } from './expo-cli';
+import { EXPORT_ARGS, runExpo } from './expo-cli';
 
 // Builds the Android and iOS Hermes bundles, and fails if either holds code that must not ship.
 
@@ -11,7 +11,7 @@ const OUTPUT_DIRECTORY = 'dist/phone';
 const FORBIDDEN_SOURCE = /^\/?(dev|test|e2e|bench|cli|server|scripts)\/|\.test\.tsx?$/;
 
 runExpo('.', [
-  'export',
+  ...EXPORT_ARGS,
   '--platform',
   'android',
   '--platform',

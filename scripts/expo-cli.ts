@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
 /** Stops the Expo CLI from using the network for version checks, telemetry or downloads. */
@@ -7,6 +8,9 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
+
+/** By default Metro uses a single worker on two cores. */
+export const EXPORT_ARGS = ['export', '--max-workers', String(availableParallelism())];
 
 /** Runs the Expo CLI in `projectDirectory`, and returns its standard output. */
 export function runExpo(

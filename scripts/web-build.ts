@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import express from 'express';
 
-import { runExpo } from './expo-cli';
+import { EXPORT_ARGS, runExpo } from './expo-cli';
 import { startStandIns } from '../dev/stand-ins/server';
 
 // These ports differ from those of `npm run dev`, so both can run at the same time.
@@ -14,7 +14,7 @@ export const WEB_BUILD_STAND_IN_PORT = 8190;
 
 /** Serves a production build of the dev entry with empty stand-ins. Returns the stop function. */
 export async function serveWebBuild(): Promise<() => Promise<void>> {
-  runExpo('dev', ['export', '--platform', 'web'], {
+  runExpo('dev', [...EXPORT_ARGS, '--platform', 'web'], {
     EXPO_PUBLIC_STAND_IN_PORT: String(WEB_BUILD_STAND_IN_PORT),
   });
   const dataDirectory = mkdtempSync(join(tmpdir(), 'tuckaway-web-build-'));
